@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { PitchName } from './PitchName';
+import { TRIMMED_HEIGHT_RATIO } from './SizedText';
+
+const NO_CHORD_NAME = '—';
+
+/** Upper bound of a bold character's mean advance in chord names, per unit of font size. */
+const CHARACTER_WIDTH_RATIO = 0.64;
+
+interface ChordNameProps {
+  /** The formatted name, or "—". */
+  name: string;
+  size?: number;
+  /** A name that would be wider is drawn smaller. The component's height stays. */
+  maxWidth?: number;
+}
+
+export function ChordName({
+  name,
+  size = 54,
+  maxWidth = Infinity,
+}: ChordNameProps): ReactElement {
+  const fittedSize = Math.min(
+    size,
+    Math.floor(maxWidth / (name.length * CHARACTER_WIDTH_RATIO)),
+  );
+  return (
+    <NameFrame
+      accessible
+      role="heading"
+      aria-label={name === NO_CHORD_NAME ? 'No chord' : name}
+      testID="chord-name"
+      $size={size}
+    >
+      <PitchName name={name} size={fittedSize} weight="bold" />
+    </NameFrame>
+  );
+}
+
+const NameFrame = styled.View<{ $size: number }>`
+  min-height: ${({ $size }) => $size * TRIMMED_HEIGHT_RATIO}px;
+  align-items: center;
+  justify-content: center;
+`;
