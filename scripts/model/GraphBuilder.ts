@@ -1,116 +1,113 @@
-import { create, toBinary, type MessageInitShape } from '@bufbuild/protobuf';
-import {
-  AttributeProto_AttributeType,
-  ModelProtoSchema,
-  TensorProto_DataType,
-  type AttributeProtoSchema,
-  type NodeProtoSchema,
-  type TensorProtoSchema,
-  type ValueInfoProtoSchema,
-} from 'onnx-buf';
+export type AttributeValue = number | number[] | string;
 
-const OPSET_VERSION = 17n;
-/** The file format version that was released with opset 17. */
-const IR_VERSION = 8n;
-
-const DATA_TYPES = {
-  Float32Array: TensorProto_DataType.FLOAT,
-  Int32Array: TensorProto_DataType.INT32,
-  BigInt64Array: TensorProto_DataType.INT64,
-};
-
-type ConstantData = Float32Array | Int32Array | BigInt64Array;
-type Attributes = Record<string, number | string>;
-
-/** A named float tensor of the graph. Every shape is static. */
+/** A named tensor of the graph. Every shape is static. */
 export interface GraphTensor {
   name: string;
   shape: number[];
 }
 
-function createAttribute(
-  name: string,
-  value: number | string,
-): MessageInitShape<typeof AttributeProtoSchema> {
-  return typeof value === 'number'
-    ? { name, type: AttributeProto_AttributeType.INT, i: BigInt(value) }
-    : {
-        name,
-        type: AttributeProto_AttributeType.STRING,
-        s: Uint8Array.from(Buffer.from(value)),
-      };
+export interface GraphConstant extends GraphTensor {
+  data: Float32Array | Int32Array | BigInt64Array;
 }
 
-function createValueInfo({
-  name,
-  shape,
-}: GraphTensor): MessageInitShape<typeof ValueInfoProtoSchema> {
-  const dim = shape.map(size => ({
-    value: { case: 'dimValue' as const, value: BigInt(size) },
-  }));
-  const value = { elemType: TensorProto_DataType.FLOAT, shape: { dim } };
-  return { name, type: { value: { case: 'tensorType', value } } };
+interface GraphNode {
+  opType: string;
+  inputs: GraphTensor[];
+  attributes: Record<string, AttributeValue>;
+  outputName: string;
 }
 
-/** Collects ONNX nodes and constants. The same calls always give the same bytes. */
+export function countValues(shape: number[]): number {
+  return shape.reduce((product, size) => product * size, 1);
+}
+
+function replaceAt(values: number[], index: number, value: number): number[] {
+  return [...values.slice(0, index), value, ...values.slice(index + 1)];
+}
+
+/** Collects ONNX nodes and constants, and tracks the shape of each result. */
 export class GraphBuilder {
-  private readonly nodes: MessageInitShape<typeof NodeProtoSchema>[] = [];
-  private readonly constantsByContent = new Map<
-    string,
-    MessageInitShape<typeof TensorProtoSchema> & { name: string }
-  >();
+  readonly nodes: GraphNode[] = [];
 
-  /** Returns the constant's name. Equal constants are stored once. */
-  addConstant(data: ConstantData, shape = [data.length]): string {
-    const dataType = DATA_TYPES[data[Symbol.toStringTag]];
-    const bytes = Buffer.from(data.buffer, data.byteOffset, data.byteLength);
-    const content = `${dataType} ${shape} ${bytes.toString('base64')}`;
+  private readonly constantsByContent = new Map<string, GraphConstant>();
+
+  get constants(): Iterable<GraphConstant> {
+    return this.constantsByContent.values();
+  }
+
+  /** Equal constants are stored once. */
+  addConstant(data: GraphConstant['data'], shape = [data.length]): GraphTensor {
+    const content = `${data[Symbol.toStringTag]} ${shape} ${data}`;
+    const name = `c${this.constantsByContent.size}`;
     const constant = this.constantsByContent.get(content) ?? {
-      name: `constant_${this.constantsByContent.size}`,
-      dataType,
-      dims: shape.map(BigInt),
-      rawData: Uint8Array.from(bytes),
+      name,
+      shape,
+      data,
     };
     this.constantsByContent.set(content, constant);
-    return constant.name;
+    return constant;
   }
 
-  addScalar(value: number): string {
-    return this.addConstant(Float32Array.of(value), []);
+  /** Gives `input` a name of the caller's choice. */
+  addOutput(outputName: string, input: GraphTensor): GraphTensor {
+    return this.addNode('Identity', [input], input.shape, {}, outputName);
   }
 
-  /** Returns the name of the node's output. */
-  addNode(
-    opType: string,
-    inputNames: string[],
-    attributes: Attributes = {},
-    outputName = `${opType}_${this.nodes.length}`,
-  ): string {
-    this.nodes.push({
-      name: outputName,
-      opType,
-      input: inputNames,
-      output: [outputName],
-      attribute: Object.entries(attributes).map(([name, value]) =>
-        createAttribute(name, value),
-      ),
-    });
-    return outputName;
+  /** The inputs' shapes are broadcast, aligned at their last axes. */
+  addElementwise(opType: string, ...inputs: GraphTensor[]): GraphTensor {
+    const rank = Math.max(...inputs.map(input => input.shape.length));
+    const shape = Array.from({ length: rank }, (_, axis) =>
+      Math.max(...inputs.map(input => input.shape.at(axis - rank) ?? 1)),
+    );
+    return this.addNode(opType, inputs, shape);
   }
 
-  /** Adds an operator whose output has the shape of its first input. */
-  addElementwise(
-    opType: string,
+  /** Reduces all axes to one value. */
+  addReduction(opType: string, input: GraphTensor): GraphTensor {
+    return this.addNode(opType, [input], [], { keepdims: 0 });
+  }
+
+  addMatMul(input: GraphTensor, matrix: GraphTensor): GraphTensor {
+    const shape = [...input.shape.slice(0, -1), matrix.shape[1]];
+    return this.addNode('MatMul', [input, matrix], shape);
+  }
+
+  /** Selects entries along the first axis. */
+  addGather(input: GraphTensor, indices: GraphTensor): GraphTensor {
+    const shape = [...indices.shape, ...input.shape.slice(1)];
+    return this.addNode('Gather', [input, indices], shape);
+  }
+
+  /** One size may be -1, and is then inferred. */
+  addReshape(input: GraphTensor, sizes: number[]): GraphTensor {
+    const inferredSize = countValues(input.shape) / -countValues(sizes);
+    const shape = sizes.map(size => (size === -1 ? inferredSize : size));
+    return this.addNode('Reshape', [input, this.addInt64s(shape)], shape);
+  }
+
+  addTranspose(input: GraphTensor, axes: number[]): GraphTensor {
+    const shape = axes.map(axis => input.shape[axis]);
+    return this.addNode('Transpose', [input], shape, { perm: axes });
+  }
+
+  addConcat(inputs: GraphTensor[], axis: number): GraphTensor {
+    const size = inputs.reduce((sum, input) => sum + input.shape[axis], 0);
+    const shape = replaceAt(inputs[0].shape, axis, size);
+    return this.addNode('Concat', inputs, shape, { axis });
+  }
+
+  /** Slices every axis. */
+  addCrop(
     input: GraphTensor,
-    ...operandNames: string[]
+    startIndices: number[],
+    shape: number[],
   ): GraphTensor {
-    const name = this.addNode(opType, [input.name, ...operandNames]);
-    return { name, shape: input.shape };
-  }
-
-  addReshape(input: GraphTensor, shape: number[]): GraphTensor {
-    const name = this.addNode('Reshape', [input.name, this.addInt64s(shape)]);
-    return { name, shape };
+    if (countValues(shape) === countValues(input.shape)) {
+      return input;
+    }
+    const endIndices = startIndices.map((index, axis) => index + shape[axis]);
+    const bounds = [this.addInt64s(startIndices), this.addInt64s(endIndices)];
+    return this.addNode('Slice', [input, ...bounds], shape);
   }
 
   addSlice(
@@ -119,16 +116,12 @@ export class GraphBuilder {
     startIndex: number,
     length: number,
   ): GraphTensor {
-    if (length === input.shape[axis]) {
-      return input;
-    }
-    const name = this.addNode('Slice', [
-      input.name,
-      this.addInt64s([startIndex]),
-      this.addInt64s([startIndex + length]),
-      this.addInt64s([axis]),
-    ]);
-    return { name, shape: replaceSize(input.shape, axis, length) };
+    const zeros = input.shape.map(() => 0);
+    return this.addCrop(
+      input,
+      replaceAt(zeros, axis, startIndex),
+      replaceAt(input.shape, axis, length),
+    );
   }
 
   addPad(
@@ -142,56 +135,26 @@ export class GraphBuilder {
     }
     const zeros = input.shape.map(() => 0);
     const pads = this.addInt64s([
-      ...replaceSize(zeros, axis, leadingCount),
-      ...replaceSize(zeros, axis, trailingCount),
+      ...replaceAt(zeros, axis, leadingCount),
+      ...replaceAt(zeros, axis, trailingCount),
     ]);
     const size = leadingCount + input.shape[axis] + trailingCount;
-    return {
-      name: this.addNode('Pad', [input.name, pads], { mode }),
-      shape: replaceSize(input.shape, axis, size),
-    };
+    const shape = replaceAt(input.shape, axis, size);
+    return this.addNode('Pad', [input, pads], shape, { mode });
   }
 
-  addConcat(inputs: GraphTensor[], axis: number): GraphTensor {
-    const inputNames = inputs.map(input => input.name);
-    const size = inputs.reduce((sum, input) => sum + input.shape[axis], 0);
-    return {
-      name: this.addNode('Concat', inputNames, { axis }),
-      shape: replaceSize(inputs[0].shape, axis, size),
-    };
+  private addNode(
+    opType: string,
+    inputs: GraphTensor[],
+    shape: number[],
+    attributes: GraphNode['attributes'] = {},
+    outputName = `${opType}${this.nodes.length}`,
+  ): GraphTensor {
+    this.nodes.push({ opType, inputs, attributes, outputName });
+    return { name: outputName, shape };
   }
 
-  /** Encodes the graph as an ONNX file. The keys of `outputs` become the output names. */
-  serializeModel(model: {
-    name: string;
-    description: string;
-    input: GraphTensor;
-    outputs: Record<string, GraphTensor>;
-  }): Uint8Array {
-    const outputs = Object.entries(model.outputs).map(([name, tensor]) => ({
-      name: this.addNode('Identity', [tensor.name], {}, name),
-      shape: tensor.shape,
-    }));
-    const message = create(ModelProtoSchema, {
-      irVersion: IR_VERSION,
-      opsetImport: [{ version: OPSET_VERSION }],
-      docString: model.description,
-      graph: {
-        name: model.name,
-        node: this.nodes,
-        initializer: [...this.constantsByContent.values()],
-        input: [createValueInfo(model.input)],
-        output: outputs.map(createValueInfo),
-      },
-    });
-    return toBinary(ModelProtoSchema, message);
-  }
-
-  private addInt64s(values: number[]): string {
+  private addInt64s(values: number[]): GraphTensor {
     return this.addConstant(BigInt64Array.from(values, BigInt));
   }
-}
-
-function replaceSize(shape: number[], axis: number, size: number): number[] {
-  return shape.map((oldSize, index) => (index === axis ? size : oldSize));
 }

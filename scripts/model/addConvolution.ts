@@ -1,52 +1,44 @@
 import type { GraphBuilder, GraphTensor } from './GraphBuilder';
-import type { WeightTensor } from './readWeights';
 
+/**
+ * Convolutions as Pad, Gather and MatMul. ONNX Runtime's own Conv is slow with
+ * as few channels as these layers have, and in version 1.24.2 its 2-D form
+ * leaks memory on ARM processors with SME.
+ *
+ * Gather copies the input under each block of adjacent outputs into one patch,
+ * and MatMul multiplies all patches by a banded matrix of the kernel. The matrix
+ * and the indices are nodes too: the runtime evaluates them once, at load, and
+ * storing them would add megabytes to the file.
+ *
+ * Inputs and outputs have the shape [rows, columns, channels].
+ */
 export interface Convolution {
   /** Shape [height, width, input channels, output channels]. */
-  kernel: WeightTensor;
-  bias?: WeightTensor;
+  kernel: GraphTensor;
   /** Step along the columns. The step along the rows is 1. */
   stride: number;
   /** Zero columns added on each side. Rows are not padded. */
   padding: number;
   /**
-   * Adjacent output columns that one patch yields. A larger block copies the
-   * input fewer times, but multiplies by more zeros.
+   * Output columns per patch. A larger block copies the input fewer times, but
+   * multiplies by more zeros.
    */
   blockSize: number;
 }
 
-/**
- * Places blockSize copies of the kernel, each `stride` columns after the last,
- * in a matrix of shape
- * [height × patchWidth × input channels, blockSize × output channels].
- */
-function createBandedMatrix(
-  { kernel, stride, blockSize }: Convolution,
-  patchWidth: number,
-): WeightTensor {
-  const [height, width, inputChannelCount, outputChannelCount] = kernel.shape;
-  const rowCount = height * patchWidth * inputChannelCount;
-  const columnCount = blockSize * outputChannelCount;
-  const values = new Float32Array(rowCount * columnCount);
-  const tapsPerKernelRow = width * inputChannelCount;
+function countOutputColumns(
+  input: GraphTensor,
+  { kernel, stride, padding }: Convolution,
+): number {
+  const paddedColumnCount = input.shape[1] + 2 * padding;
+  return Math.floor((paddedColumnCount - kernel.shape[1]) / stride) + 1;
+}
 
-  for (let copyIndex = 0; copyIndex < blockSize; copyIndex++) {
-    for (let tapIndex = 0; tapIndex < height * tapsPerKernelRow; tapIndex++) {
-      const kernelRow = Math.floor(tapIndex / tapsPerKernelRow);
-      const matrixRow =
-        (kernelRow * patchWidth + copyIndex * stride) * inputChannelCount +
-        (tapIndex % tapsPerKernelRow);
-      values.set(
-        kernel.values.subarray(
-          tapIndex * outputChannelCount,
-          (tapIndex + 1) * outputChannelCount,
-        ),
-        matrixRow * columnCount + copyIndex * outputChannelCount,
-      );
-    }
-  }
-  return { values, shape: [rowCount, columnCount] };
+/** Gather copies whole chunks of blockSize × stride columns, so a patch is rounded up to those. */
+function getPatchWidth({ kernel, stride, blockSize }: Convolution): number {
+  const chunkWidth = blockSize * stride;
+  const usedWidth = (blockSize - 1) * stride + kernel.shape[1];
+  return Math.ceil(usedWidth / chunkWidth) * chunkWidth;
 }
 
 /** Returns `row * rowStride + column` for each cell of a grid, in row-major order. */
@@ -62,81 +54,118 @@ function createGridIndices(
   );
 }
 
+/** Returns shape [rows - patchHeight + 1, blocks, patchHeight × patch width × channels]. */
+function addPatches(
+  graph: GraphBuilder,
+  input: GraphTensor,
+  convolution: Convolution,
+  patchHeight: number,
+): GraphTensor {
+  const { stride, padding, blockSize } = convolution;
+  const [inputRowCount, inputColumnCount, channelCount] = input.shape;
+  const rowCount = inputRowCount - patchHeight + 1;
+  const blockCount = Math.ceil(
+    countOutputColumns(input, convolution) / blockSize,
+  );
+  const chunkWidth = blockSize * stride;
+  const chunksPerPatch = getPatchWidth(convolution) / chunkWidth;
+  const chunksPerRow = Math.max(
+    blockCount - 1 + chunksPerPatch,
+    Math.ceil((padding + inputColumnCount) / chunkWidth),
+  );
+
+  const padded = graph.addPad(input, 1, [
+    padding,
+    chunksPerRow * chunkWidth - padding - inputColumnCount,
+  ]);
+  const chunks = graph.addReshape(padded, [-1, chunkWidth * channelCount]);
+  const firstChunkIndices = graph.addConstant(
+    createGridIndices(rowCount, blockCount, chunksPerRow),
+    [rowCount, blockCount, 1],
+  );
+  const chunkOffsets = graph.addConstant(
+    createGridIndices(patchHeight, chunksPerPatch, chunksPerRow),
+  );
+  const chunkIndices = graph.addElementwise(
+    'Add',
+    firstChunkIndices,
+    chunkOffsets,
+  );
+  const patches = graph.addGather(chunks, chunkIndices);
+  return graph.addReshape(patches, [rowCount, blockCount, -1]);
+}
+
 /**
- * Adds a convolution as Pad, Gather and MatMul. ONNX Runtime's own Conv is slow
- * with as few channels as these layers have, and in version 1.24.2 its 2-D form
- * leaks memory on ARM processors with SME.
- *
- * Each input row is cut into chunks of blockSize × stride columns. Gather copies
- * the chunks under each block of outputs into one patch, and MatMul multiplies
- * all patches by the banded matrix.
- *
- * @param input Shape [rows, columns, channels], as is the result.
+ * Joins blockSize copies of the kernel, each `stride` columns after the last.
+ * Returns shape [height, patch width, input channels, blockSize × output channels].
  */
+function addBandedKernel(
+  graph: GraphBuilder,
+  convolution: Convolution,
+): GraphTensor {
+  const { kernel, stride, blockSize } = convolution;
+  const zeroCount = getPatchWidth(convolution) - kernel.shape[1];
+  const copies = Array.from({ length: blockSize }, (_, index) =>
+    graph.addPad(kernel, 1, [index * stride, zeroCount - index * stride]),
+  );
+  return graph.addConcat(copies, 3);
+}
+
+/** Converts shape [rows, blocks, blockSize × channels] to [rows, columns, channels]. */
+function addColumns(
+  graph: GraphBuilder,
+  blocks: GraphTensor,
+  input: GraphTensor,
+  convolution: Convolution,
+): GraphTensor {
+  const channelCount = convolution.kernel.shape[3];
+  const columns = graph.addReshape(blocks, [blocks.shape[0], -1, channelCount]);
+  return graph.addSlice(columns, 1, 0, countOutputColumns(input, convolution));
+}
+
+/** Convolves with patches that are as high as the kernel. */
 export function addConvolution(
   graph: GraphBuilder,
   input: GraphTensor,
   convolution: Convolution,
 ): GraphTensor {
-  const { kernel, bias, stride, padding, blockSize } = convolution;
-  const [height, width, inputChannelCount, outputChannelCount] = kernel.shape;
-  const [inputRowCount, inputColumnCount] = input.shape;
-  const outputRowCount = inputRowCount - height + 1;
-  const outputColumnCount =
-    Math.floor((inputColumnCount + 2 * padding - width) / stride) + 1;
+  const [height] = convolution.kernel.shape;
+  const patches = addPatches(graph, input, convolution, height);
+  const matrix = graph.addReshape(addBandedKernel(graph, convolution), [
+    patches.shape[2],
+    -1,
+  ]);
+  const blocks = graph.addMatMul(patches, matrix);
+  return addColumns(graph, blocks, input, convolution);
+}
 
-  const blockCount = Math.ceil(outputColumnCount / blockSize);
-  const chunkWidth = blockSize * stride;
-  const chunksPerPatch = Math.ceil((chunkWidth - stride + width) / chunkWidth);
-  const chunksPerRow = Math.max(
-    blockCount - 1 + chunksPerPatch,
-    Math.ceil((padding + inputColumnCount) / chunkWidth),
+/**
+ * Multiplies patches of one row by all kernel rows at once, then sums the
+ * products of adjacent rows. This copies less than addConvolution does if the
+ * output has no more channels than the input.
+ */
+export function addRowwiseConvolution(
+  graph: GraphBuilder,
+  input: GraphTensor,
+  convolution: Convolution,
+): GraphTensor {
+  const bandedKernel = addBandedKernel(graph, convolution);
+  const [height, , , valuesPerBlock] = bandedKernel.shape;
+  const patches = addPatches(graph, input, convolution, 1);
+  const matrix = graph.addReshape(
+    graph.addTranspose(bandedKernel, [1, 2, 0, 3]),
+    [-1, height * valuesPerBlock],
   );
-  const padded = graph.addPad(input, 1, [
-    padding,
-    chunksPerRow * chunkWidth - padding - inputColumnCount,
-  ]);
-  const chunks = graph.addReshape(padded, [
-    inputRowCount * chunksPerRow,
-    chunkWidth * inputChannelCount,
-  ]);
+  const products = graph.addMatMul(patches, matrix);
 
-  // The runtime computes this sum once, at load. Storing it would add megabytes.
-  const patchCount = outputRowCount * blockCount;
-  const chunkIndices = graph.addNode('Add', [
-    graph.addConstant(
-      createGridIndices(outputRowCount, blockCount, chunksPerRow),
-      [patchCount, 1],
+  const [rowCount, blockCount] = products.shape;
+  const terms = Array.from({ length: height }, (_, kernelRow) =>
+    graph.addCrop(
+      products,
+      [kernelRow, 0, kernelRow * valuesPerBlock],
+      [rowCount - height + 1, blockCount, valuesPerBlock],
     ),
-    graph.addConstant(createGridIndices(height, chunksPerPatch, chunksPerRow)),
-  ]);
-  const matrix = createBandedMatrix(convolution, chunksPerPatch * chunkWidth);
-  const patches = graph.addReshape(
-    {
-      name: graph.addNode('Gather', [chunks.name, chunkIndices]),
-      shape: [patchCount, height * chunksPerPatch, chunks.shape[1]],
-    },
-    [patchCount, matrix.shape[0]],
   );
-
-  let blocks: GraphTensor = {
-    name: graph.addNode('MatMul', [
-      patches.name,
-      graph.addConstant(matrix.values, matrix.shape),
-    ]),
-    shape: [patchCount, matrix.shape[1]],
-  };
-  if (bias !== undefined) {
-    const blockBias = Float32Array.from(
-      { length: matrix.shape[1] },
-      (_, index) => bias.values[index % outputChannelCount],
-    );
-    blocks = graph.addElementwise('Add', blocks, graph.addConstant(blockBias));
-  }
-  const output = graph.addReshape(blocks, [
-    outputRowCount,
-    blockCount * blockSize,
-    outputChannelCount,
-  ]);
-  return graph.addSlice(output, 1, 0, outputColumnCount);
+  const blocks = graph.addElementwise('Sum', ...terms);
+  return addColumns(graph, blocks, input, convolution);
 }

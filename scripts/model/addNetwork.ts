@@ -1,7 +1,7 @@
 import { PITCH_COUNT } from '../../analysis/modelGeometry';
-import { addConvolution } from './addConvolution';
+import { addConvolution, addRowwiseConvolution } from './addConvolution';
 import type { GraphBuilder, GraphTensor } from './GraphBuilder';
-import type { GetWeight } from './readWeights';
+import type { AddWeight } from './readWeights';
 
 /** Frames that the layers consume on each side of an output frame: 1 + 2 + 3 + 3 + 1. */
 export const CONTEXT_FRAME_COUNT = 10;
@@ -75,18 +75,28 @@ function addHarmonicStack(
   const trailingCount =
     CONTOUR_BIN_COUNT + Math.max(...HARMONIC_SHIFTS) - binCount;
   const padded = graph.addPad(levels, 1, [leadingCount, trailingCount]);
-  const binIndices = Array.from({ length: CONTOUR_BIN_COUNT }, (_, binIndex) =>
-    HARMONIC_SHIFTS.map(shift => leadingCount + binIndex + shift),
+  const copies = HARMONIC_SHIFTS.map(shift =>
+    graph.addSlice(padded, 1, leadingCount + shift, CONTOUR_BIN_COUNT),
   );
-  const stackShape = [CONTOUR_BIN_COUNT, HARMONIC_SHIFTS.length];
-  const indices = graph.addConstant(
-    Int32Array.from(binIndices.flat()),
-    stackShape,
-  );
-  return {
-    name: graph.addNode('Gather', [padded.name, indices], { axis: 1 }),
-    shape: [frameCount, ...stackShape],
-  };
+  const planes = graph.addReshape(graph.addConcat(copies, 0), [
+    HARMONIC_SHIFTS.length,
+    frameCount,
+    CONTOUR_BIN_COUNT,
+  ]);
+  return graph.addTranspose(planes, [1, 2, 0]);
+}
+
+/** Repeats the bias for each column, because broadcasting is slow over so few channels. */
+function addBias(
+  graph: GraphBuilder,
+  input: GraphTensor,
+  bias: GraphTensor,
+): GraphTensor {
+  const [rowCount, columnCount] = input.shape;
+  const rows = graph.addReshape(input, [rowCount, -1]);
+  const rowBias = graph.addConcat(Array(columnCount).fill(bias), 0);
+  const sum = graph.addElementwise('Add', rows, rowBias);
+  return graph.addReshape(sum, input.shape);
 }
 
 /**
@@ -97,20 +107,25 @@ function addHarmonicStack(
  */
 export function addNetwork(
   graph: GraphBuilder,
-  getWeight: GetWeight,
+  addWeight: AddWeight,
   levels: GraphTensor,
 ): Record<'notes' | 'onsets', GraphTensor> {
   const addLayer = (input: GraphTensor, layer: Layer): GraphTensor => {
-    const kernel = getWeight(layer.kernelName);
-    const output = addConvolution(graph, input, {
+    const kernel = addWeight(layer.kernelName);
+    const [, width, inputChannelCount, outputChannelCount] = kernel.shape;
+    const convolve =
+      outputChannelCount > inputChannelCount
+        ? addConvolution
+        : addRowwiseConvolution;
+    const sums = convolve(graph, input, {
       kernel,
-      bias: getWeight(layer.biasName),
       stride: layer.stride,
       // TensorFlow's SAME padding.
-      padding: (kernel.shape[1] - layer.stride) / 2,
+      padding: (width - layer.stride) / 2,
       blockSize: layer.blockSize,
     });
-    return graph.addElementwise(layer.activation, output);
+    const biased = addBias(graph, sums, addWeight(layer.biasName));
+    return graph.addElementwise(layer.activation, biased);
   };
   const cropFrames = (input: GraphTensor, frameCount: number): GraphTensor =>
     graph.addSlice(input, 0, (input.shape[0] - frameCount) / 2, frameCount);
@@ -123,7 +138,7 @@ export function addNetwork(
     LAYERS.noteOutput,
   ].reduce(addLayer, harmonics);
 
-  const [onsetKernelHeight] = getWeight(LAYERS.onsetHidden.kernelName).shape;
+  const [onsetKernelHeight] = addWeight(LAYERS.onsetHidden.kernelName).shape;
   const onsetFeatures = addLayer(
     cropFrames(harmonics, notes.shape[0] + onsetKernelHeight - 1),
     LAYERS.onsetHidden,

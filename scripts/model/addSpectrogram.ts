@@ -1,76 +1,87 @@
 import { addConvolution } from './addConvolution';
 import type { GraphBuilder, GraphTensor } from './GraphBuilder';
-import type { GetWeight } from './readWeights';
+import type { AddWeight } from './readWeights';
 
 const OCTAVE_COUNT = 9;
+const BINS_PER_OCTAVE = 36;
 const TOP_OCTAVE_HOP_SIZE = 256;
 const CQT_PADDING = 128;
 const LOW_PASS_PADDING = 127;
 /** The fastest block size, by measurement. */
 const LOW_PASS_BLOCK_SIZE = 32;
+/** Gather is slow on shorter chunks, so octaves with a shorter hop use blocks. */
+const MIN_CHUNK_WIDTH = 8;
 /** Keeps the divisor positive in digital silence, where every level is equal. */
 const MIN_LEVEL_RANGE = 1e-20;
 
 /**
- * Returns the power in one octave's 36 bins, in shape [1, frames, 36]. All
- * octaves share one pair of kernels, since each has half the last one's rate.
+ * Returns the power in one octave's bins, in shape [1, frames, BINS_PER_OCTAVE].
+ *
+ * @param kernel The real parts of the bins' kernels, then the imaginary parts.
  */
 function addOctavePower(
   graph: GraphBuilder,
-  getWeight: GetWeight,
   signal: GraphTensor,
+  kernel: GraphTensor,
   hopSize: number,
 ): GraphTensor {
   const padded = graph.addPad(signal, 1, [CQT_PADDING, CQT_PADDING], 'reflect');
-  const [realSquared, imaginarySquared] = ['conv1d', 'conv1d_1'].map(name => {
-    const part = addConvolution(graph, padded, {
-      kernel: getWeight(`cq_t2010v2_1/${name}/ExpandDims_1`),
-      stride: hopSize,
-      padding: 0,
-      blockSize: 1,
-    });
-    return graph.addElementwise('Mul', part, part.name);
+  const parts = addConvolution(graph, padded, {
+    kernel,
+    stride: hopSize,
+    padding: 0,
+    blockSize: Math.ceil(MIN_CHUNK_WIDTH / hopSize),
   });
-  return graph.addElementwise('Add', realSquared, imaginarySquared.name);
+  const squares = graph.addElementwise('Mul', parts, parts);
+  return graph.addElementwise(
+    'Add',
+    graph.addSlice(squares, 2, 0, BINS_PER_OCTAVE),
+    graph.addSlice(squares, 2, BINS_PER_OCTAVE, BINS_PER_OCTAVE),
+  );
 }
 
 /**
  * Adds the constant-Q transform, with three bins per semitone from A0 upwards.
+ * Each octave has half the sample rate of the one above, so all share one kernel.
  *
  * @param audio Shape [1, samples, 1].
  * @returns Power, in shape [172 frames, 309 bins].
  */
 export function addConstantQPower(
   graph: GraphBuilder,
-  getWeight: GetWeight,
+  addWeight: AddWeight,
   audio: GraphTensor,
 ): GraphTensor {
+  const realKernel = addWeight('cq_t2010v2_1/conv1d/ExpandDims_1');
+  const imaginaryKernel = addWeight('cq_t2010v2_1/conv1d_1/ExpandDims_1');
+  const lowPassKernel = addWeight('cq_t2010v2_1/conv1d_2/ExpandDims_1');
+  const binGains = graph.addReshape(addWeight('cq_t2010v2_1/Sqrt'), [-1]);
+  const kernel = graph.addConcat([realKernel, imaginaryKernel], 3);
+
   let signal = audio;
-  const octaves = [
-    addOctavePower(graph, getWeight, signal, TOP_OCTAVE_HOP_SIZE),
-  ];
+  const octaves = [addOctavePower(graph, signal, kernel, TOP_OCTAVE_HOP_SIZE)];
   while (octaves.length < OCTAVE_COUNT) {
     signal = addConvolution(graph, signal, {
-      kernel: getWeight('cq_t2010v2_1/conv1d_2/ExpandDims_1'),
+      kernel: lowPassKernel,
       stride: 2,
       padding: LOW_PASS_PADDING,
       blockSize: LOW_PASS_BLOCK_SIZE,
     });
     const hopSize = TOP_OCTAVE_HOP_SIZE / 2 ** octaves.length;
-    octaves.unshift(addOctavePower(graph, getWeight, signal, hopSize));
+    octaves.unshift(addOctavePower(graph, signal, kernel, hopSize));
   }
 
-  const binGains = getWeight('cq_t2010v2_1/Sqrt').values;
-  const allBins = graph.addConcat(octaves, 2);
-  const [, frameCount, allBinCount] = allBins.shape;
-  const usedBins = graph.addSlice(
-    graph.addReshape(allBins, [frameCount, allBinCount]),
-    1,
-    allBinCount - binGains.length,
-    binGains.length,
+  const allBinCount = OCTAVE_COUNT * BINS_PER_OCTAVE;
+  const [usedBinCount] = binGains.shape;
+  const allBins = graph.addReshape(graph.addConcat(octaves, 2), [
+    -1,
+    allBinCount,
+  ]);
+  return graph.addElementwise(
+    'Mul',
+    graph.addSlice(allBins, 1, allBinCount - usedBinCount, usedBinCount),
+    graph.addElementwise('Mul', binGains, binGains),
   );
-  const powerGains = graph.addConstant(binGains.map(gain => gain ** 2));
-  return graph.addElementwise('Mul', usedBins, powerGains);
 }
 
 /**
@@ -84,41 +95,28 @@ export function addConstantQPower(
  */
 export function addNormalizedLevels(
   graph: GraphBuilder,
-  getWeight: GetWeight,
+  addWeight: AddWeight,
   power: GraphTensor,
   firstFrameIndex: number,
   frameCount: number,
 ): GraphTensor {
-  const addWeight = (name: string): string =>
-    graph.addScalar(getWeight(name).values[0]);
-  const addExtreme = (opType: string): GraphTensor => ({
-    name: graph.addNode(opType, [power.name]),
-    shape: [1, 1],
-  });
   const epsilon = addWeight('normalized_log_1/add/y');
-  const floor = graph.addElementwise('Add', addExtreme('ReduceMin'), epsilon);
+  const scale = addWeight('batch_normalization/FusedBatchNormV3/Scaled');
+  const offset = addWeight('batch_normalization/FusedBatchNormV3/Offset');
+
+  const minimum = graph.addReduction('ReduceMin', power);
+  const maximum = graph.addReduction('ReduceMax', power);
+  const divisor = graph.addElementwise('Add', minimum, epsilon);
   const addLevel = (input: GraphTensor): GraphTensor => {
-    const positive = graph.addElementwise('Add', input, epsilon);
-    const ratio = graph.addElementwise('Div', positive, floor.name);
+    const dividend = graph.addElementwise('Add', input, epsilon);
+    const ratio = graph.addElementwise('Div', dividend, divisor);
     return graph.addElementwise('Log', ratio);
   };
 
-  const range = graph.addElementwise(
-    'Max',
-    addLevel(addExtreme('ReduceMax')),
-    graph.addScalar(MIN_LEVEL_RANGE),
-  );
-  const levels = addLevel(
-    graph.addSlice(power, 0, firstFrameIndex, frameCount),
-  );
-  const scaled = graph.addElementwise(
-    'Mul',
-    graph.addElementwise('Div', levels, range.name),
-    addWeight('batch_normalization/FusedBatchNormV3/Scaled'),
-  );
-  return graph.addElementwise(
-    'Add',
-    scaled,
-    addWeight('batch_normalization/FusedBatchNormV3/Offset'),
-  );
+  const minRange = graph.addConstant(Float32Array.of(MIN_LEVEL_RANGE));
+  const range = graph.addElementwise('Max', addLevel(maximum), minRange);
+  const usedPower = graph.addSlice(power, 0, firstFrameIndex, frameCount);
+  const normalized = graph.addElementwise('Div', addLevel(usedPower), range);
+  const scaled = graph.addElementwise('Mul', normalized, scale);
+  return graph.addElementwise('Add', scaled, offset);
 }

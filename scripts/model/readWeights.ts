@@ -1,5 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import {
+  countValues,
+  type GraphBuilder,
+  type GraphTensor,
+} from './GraphBuilder';
 
 export const BASIC_PITCH_DIRECTORY = path.dirname(
   require.resolve('@spotify/basic-pitch/package.json'),
@@ -9,13 +14,8 @@ const NAME_PREFIX = 'StatefulPartitionedCall/model_1/';
 /** The file holds only float32 and int32 tensors. */
 const BYTES_PER_VALUE = 4;
 
-export interface WeightTensor {
-  values: Float32Array;
-  shape: number[];
-}
-
-/** Looks a float32 tensor up by its TensorFlow name, without the model's prefix. */
-export type GetWeight = (name: string) => WeightTensor;
+/** Adds a float32 weight to the graph, by its TensorFlow name without NAME_PREFIX. */
+export type AddWeight = (name: string) => GraphTensor;
 
 interface TfjsModelFile {
   weightsManifest: [
@@ -24,7 +24,7 @@ interface TfjsModelFile {
 }
 
 /** Reads the weights of the TensorFlow.js model in @spotify/basic-pitch. */
-export function readWeights(): GetWeight {
+export function readWeights(graph: GraphBuilder): AddWeight {
   const modelDirectory = path.join(BASIC_PITCH_DIRECTORY, 'model');
   const modelFile: TfjsModelFile = JSON.parse(
     readFileSync(path.join(modelDirectory, 'model.json'), 'utf8'),
@@ -34,10 +34,13 @@ export function readWeights(): GetWeight {
     readFileSync(path.join(modelDirectory, paths[0])),
   );
 
-  const tensorsByName = new Map<string, WeightTensor>();
+  const tensorsByName = new Map<
+    string,
+    { values: Float32Array; shape: number[] }
+  >();
   let byteOffset = 0;
   for (const { name, shape } of weights) {
-    const valueCount = shape.reduce((product, size) => product * size, 1);
+    const valueCount = countValues(shape);
     const values = new Float32Array(buffer, byteOffset, valueCount);
     tensorsByName.set(name, { values, shape });
     byteOffset += valueCount * BYTES_PER_VALUE;
@@ -48,6 +51,6 @@ export function readWeights(): GetWeight {
     if (tensor === undefined) {
       throw new Error(`@spotify/basic-pitch has no weight named "${name}".`);
     }
-    return tensor;
+    return graph.addConstant(tensor.values, tensor.shape);
   };
 }
