@@ -3,14 +3,13 @@ import styled from 'styled-components/native';
 import { PitchName } from './PitchName';
 import { TRIMMED_HEIGHT_RATIO } from './SizedText';
 
-const NO_CHORD_NAME = '—';
-
 /** Upper bound of a bold character's mean advance in chord names, per unit of font size. */
 const CHARACTER_WIDTH_RATIO = 0.64;
 
 interface ChordNameProps {
   /** The formatted name, or "—". */
   name: string;
+  spokenName: string;
   size?: number;
   /** A name that would be wider is drawn smaller. The component's height stays. */
   maxWidth?: number;
@@ -18,6 +17,7 @@ interface ChordNameProps {
 
 export function ChordName({
   name,
+  spokenName,
   size = 54,
   maxWidth = Infinity,
 }: ChordNameProps): ReactElement {
@@ -29,7 +29,7 @@ export function ChordName({
     <NameFrame
       accessible
       role="heading"
-      aria-label={name === NO_CHORD_NAME ? 'No chord' : name}
+      aria-label={spokenName}
       testID="chord-name"
       $size={size}
     >
