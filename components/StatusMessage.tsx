@@ -6,11 +6,13 @@ import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Column } from './layout';
 
-interface StatusMessageProps {
+export interface StatusMessageProps {
   icon: IconName;
   iconColor?: ColorName;
   title: string;
   description?: string;
+  /** Leaves out the icon, where height is short. */
+  isCompact?: boolean;
   /** Buttons, shown under the text. */
   children?: ReactNode;
 }
@@ -21,11 +23,12 @@ export function StatusMessage({
   iconColor = 'accent',
   title,
   description,
+  isCompact = false,
   children,
 }: StatusMessageProps): ReactElement {
   return (
     <MessageFrame $gap="sm">
-      <Icon name={icon} size={56} color={iconColor} />
+      {!isCompact && <Icon name={icon} size={56} color={iconColor} />}
       <AppText role="heading" $variant="title" $isCentered>
         {title}
       </AppText>

@@ -22,7 +22,7 @@ const CODE_POINT_RANGES = [
   [0x0020, 0x007e], // Basic Latin
   [0x00a0, 0x017f], // Latin-1 Supplement and Latin Extended-A
   [0x0218, 0x021b], // Romanian comma-below letters
-  [0x2010, 0x2027], // Dashes, quotation marks, bullet and ellipsis
+  [0x2010, 0x2022], // Dashes, quotation marks and bullet. The font's ellipsis is at mid height, so the system's is used.
   [0x2190, 0x2193], // Arrows
 ];
 const SYMBOLS = '♭♮♯≈−≤≥€‹›';

@@ -1,0 +1,36 @@
+import { PITCH_HISTORY_LENGTH } from '../../services/ReadingStore';
+import type { Size } from './tunerLayout';
+
+/** Half the bars' scale, so that the ±3¢ range is tall enough to aim for. */
+export const MAX_PLOT_CENTS = 25;
+
+/** Keeps the line and its end marker inside the plot. */
+export const PLOT_INSET = 5;
+
+/** Sharp is up. Values beyond MAX_PLOT_CENTS stop at the edge. */
+export function getPlotY(offTargetCents: number, plotHeight: number): number {
+  const position = Math.min(1, Math.max(-1, offTargetCents / MAX_PLOT_CENTS));
+  return plotHeight / 2 - position * (plotHeight / 2 - PLOT_INSET);
+}
+
+/** Returns SVG path data with the newest value at the right, and a gap for each null. */
+export function createPitchHistoryPath(
+  pitchHistory: (number | null)[],
+  { width, height }: Size,
+): string {
+  const stepWidth = (width - PLOT_INSET) / (PITCH_HISTORY_LENGTH - 1);
+  const firstStep = PITCH_HISTORY_LENGTH - pitchHistory.length;
+  let path = '';
+  let command = 'M';
+  pitchHistory.forEach((offTargetCents, index) => {
+    if (offTargetCents === null) {
+      command = 'M';
+      return;
+    }
+    const x = (firstStep + index) * stepWidth;
+    const y = getPlotY(offTargetCents, height);
+    path += `${command}${x.toFixed(1)} ${y.toFixed(1)}`;
+    command = 'L';
+  });
+  return path;
+}
