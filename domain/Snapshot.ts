@@ -41,4 +41,4 @@ export const snapshotSchema = v.object({
 
 export type Snapshot = v.InferOutput<typeof snapshotSchema>;
 export type SnapshotNote = Snapshot['notes'][number];
-export type SnapshotText = Pick<Snapshot, 'label' | 'note'>;
+export type SnapshotTextEdit = Partial<Pick<Snapshot, 'label' | 'note'>>;

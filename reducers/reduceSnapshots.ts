@@ -2,7 +2,7 @@ import {
   MAX_LABEL_LENGTH,
   MAX_NOTE_LENGTH,
   type Snapshot,
-  type SnapshotText,
+  type SnapshotTextEdit,
 } from '../domain/Snapshot';
 import { limitText } from '../domain/textLimits';
 
@@ -20,7 +20,7 @@ export type SnapshotsAction =
   | { type: 'storageRead'; snapshots: Snapshot[]; isCorrupt: boolean }
   | { type: 'corruptionAcknowledged' }
   | { type: 'saved'; snapshot: Snapshot }
-  | { type: 'textEdited'; id: string; text: SnapshotText }
+  | { type: 'textEdited'; id: string; text: SnapshotTextEdit }
   | { type: 'deletionRequested'; id: string }
   | { type: 'deletionsUndone' }
   | { type: 'deletionsCommitted' };
@@ -47,11 +47,14 @@ function sortNewestFirst(snapshots: Snapshot[]): Snapshot[] {
     .map(({ snapshot }) => snapshot);
 }
 
-function replaceText(snapshot: Snapshot, text: SnapshotText): Snapshot {
+function replaceText(
+  snapshot: Snapshot,
+  { label, note }: SnapshotTextEdit,
+): Snapshot {
   return {
     ...snapshot,
-    label: limitText(text.label, MAX_LABEL_LENGTH),
-    note: limitText(text.note, MAX_NOTE_LENGTH),
+    ...(label !== undefined && { label: limitText(label, MAX_LABEL_LENGTH) }),
+    ...(note !== undefined && { note: limitText(note, MAX_NOTE_LENGTH) }),
   };
 }
 

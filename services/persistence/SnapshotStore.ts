@@ -1,7 +1,7 @@
 import {
   MAX_SNAPSHOT_COUNT,
   type Snapshot,
-  type SnapshotText,
+  type SnapshotTextEdit,
 } from '../../domain/Snapshot';
 import {
   INITIAL_SNAPSHOTS_STATE,
@@ -37,7 +37,7 @@ export class SnapshotStore extends PersistentStore<SnapshotsState> {
     return 'saved';
   }
 
-  editText(id: string, text: SnapshotText): void {
+  editText(id: string, text: SnapshotTextEdit): void {
     this.dispatch({ type: 'textEdited', id, text });
     this.requestWrite();
   }
