@@ -1,20 +1,7 @@
-import { readFileSync } from 'node:fs';
-import { WaveFile } from 'wavefile';
+import { concatenateSignals, type Signal } from '../signals/Signal';
+import { readWavChunks } from './readWavChunks';
 
-export interface MonoAudio {
-  samples: Float32Array;
-  sampleRateHz: number;
-}
-
-export function readWavFile(filePath: string): MonoAudio {
-  const wav = new WaveFile(readFileSync(filePath));
-  wav.toBitDepth('32f');
-  const format = wav.fmt as { numChannels: number; sampleRate: number };
-  const interleaved = wav.getSamples(true);
-  const samples = new Float32Array(interleaved.length / format.numChannels);
-  interleaved.forEach((sample, index) => {
-    samples[Math.floor(index / format.numChannels)] +=
-      sample / format.numChannels;
-  });
-  return { samples, sampleRateHz: format.sampleRate };
+/** Reads a whole WAV file as mono. */
+export function readWavFile(filePath: string): Signal {
+  return concatenateSignals(...readWavChunks(filePath));
 }
