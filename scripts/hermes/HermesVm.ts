@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { withTemporaryDirectory } from '../../dev/node/withTemporaryDirectory';
 import type { HermesTasks } from './entry';
 import type { Recording } from './Recording';
 
@@ -30,9 +30,8 @@ function getHermesPath(): string {
 
 /** Builds entry.ts as a release is built: by Metro, with the app's Babel preset and inline requires. */
 function bundleEntry(): string {
-  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'purethird-hermes-'));
-  const bundlePath = path.join(outputDirectory, 'bundle.js');
-  try {
+  return withTemporaryDirectory(outputDirectory => {
+    const bundlePath = path.join(outputDirectory, 'bundle.js');
     execFileSync(
       process.execPath,
       [
@@ -50,9 +49,7 @@ function bundleEntry(): string {
       { cwd: PROJECT_DIRECTORY, stdio: 'pipe' },
     );
     return readFileSync(bundlePath, 'utf8');
-  } finally {
-    rmSync(outputDirectory, { recursive: true });
-  }
+  });
 }
 
 /** Runs the tasks of entry.ts on the VM of hermes-engine-cli. */

@@ -1,10 +1,9 @@
 import { FRAME_INTERVAL_MS } from '../../analysis/AnalysisFrame';
+import { convertToInt16 } from '../../dev/node/convertToInt16';
 import { NodeNoteDetector } from '../../dev/node/NodeNoteDetector';
 import { getSampleCount, type Signal } from '../../dev/signals/Signal';
 import { Pipeline } from './Pipeline';
 import type { Recording } from './Recording';
-
-const INT16_MAX = 32767;
 
 function encodeBase64(values: Int16Array | Float32Array): string {
   return Buffer.from(values.slice().buffer).toString('base64');
@@ -12,9 +11,7 @@ function encodeBase64(values: Int16Array | Float32Array): string {
 
 /** Cuts a signal into the recorder's format: 50 ms chunks of base64 16-bit PCM. */
 export function encodePcmChunks({ samples, sampleRateHz }: Signal): string[] {
-  const pcm = Int16Array.from(samples, sample =>
-    Math.round(Math.max(-1, Math.min(1, sample)) * INT16_MAX),
-  );
+  const pcm = convertToInt16(samples);
   const getOffset = (chunkIndex: number): number =>
     getSampleCount(chunkIndex * FRAME_INTERVAL_MS, sampleRateHz);
   const chunks: string[] = [];

@@ -1,0 +1,24 @@
+import { spawnSync, type SpawnSyncReturns } from 'node:child_process';
+import path from 'node:path';
+
+const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+
+/** Runs `npm run analyze` as a user in workingDirectory would, for the tests and the benchmark. */
+export function spawnAnalyze(
+  workingDirectory: string,
+  args: string[],
+): SpawnSyncReturns<string> {
+  return spawnSync(
+    'npm',
+    [
+      '--prefix',
+      PROJECT_DIRECTORY,
+      'run',
+      '--silent',
+      'analyze',
+      '--',
+      ...args,
+    ],
+    { cwd: workingDirectory, encoding: 'utf8' },
+  );
+}
