@@ -3,7 +3,7 @@ export const FAULT_LABELS = {
   permissionDenial: 'Prompt is denied',
   microphoneStart: 'Microphone fails to start',
   storageWrite: 'Writes fail',
-  storageRead: 'Reads fail',
+  storageRead: 'Snapshot reads fail',
   detectorLoad: 'Detector fails to load',
   detectorStall: 'Detector keeps loading',
   render: 'Bars fail to render',

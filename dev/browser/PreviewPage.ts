@@ -1,4 +1,4 @@
-import type { Browser, Locator, Page } from 'playwright-core';
+import type { Browser, CDPSession, Locator, Page } from 'playwright-core';
 import type { Settings } from '../../domain/Settings';
 import {
   PERMISSION_STORAGE_KEY,
@@ -31,11 +31,14 @@ export class PreviewPage {
   /** Console errors, console warnings and uncaught exceptions. */
   readonly consoleProblems: string[] = [];
   readonly requestUrls: string[] = [];
-  /** The app, without the development panel. */
+  /** The app and its dialogs, without the development panel. */
   readonly app: Locator;
 
-  constructor(readonly page: Page) {
-    this.app = page.locator('#app');
+  constructor(
+    readonly page: Page,
+    private readonly session: CDPSession,
+  ) {
+    this.app = page.locator('body > :not(#panel)');
     page.setDefaultTimeout(TIMEOUT_MS);
     page.on('console', message => {
       if (['error', 'warning'].includes(message.type())) {
@@ -54,14 +57,12 @@ export class PreviewPage {
     options: PreviewPageOptions = {},
   ): Promise<PreviewPage> {
     const { sizeName = 'phone', inputId = 'none', faults = [] } = options;
-    const { width, height, insets } = WINDOW_SIZES[sizeName];
     const url = new URL(serverUrl);
     url.searchParams.set('frame', 'none');
     url.searchParams.set('input', inputId);
     faults.forEach(fault => url.searchParams.append('fault', fault));
 
     const page = await browser.newPage({
-      viewport: { width, height },
       deviceScaleFactor: options.deviceScaleFactor,
       hasTouch: true,
       storageState: {
@@ -71,12 +72,20 @@ export class PreviewPage {
         ],
       },
     });
-    const previewPage = new PreviewPage(page);
-    const session = await page.context().newCDPSession(page);
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    const previewPage = new PreviewPage(
+      page,
+      await page.context().newCDPSession(page),
+    );
+    await previewPage.setWindowSize(sizeName);
     await page.goto(url.href);
     await previewPage.waitForLaunch();
     return previewPage;
+  }
+
+  async setWindowSize(sizeName: WindowSizeName): Promise<void> {
+    const { width, height, insets } = WINDOW_SIZES[sizeName];
+    await this.page.setViewportSize({ width, height });
+    await this.session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   }
 
   async restartApp(): Promise<void> {
@@ -101,6 +110,15 @@ export class PreviewPage {
     await this.getButton(name).click();
   }
 
+  /** @param label Matches the bar's or row's accessibility label. */
+  getItem(testId: 'tuner-bar' | 'snapshot-row', label: RegExp): Locator {
+    return this.app
+      .getByTestId(testId)
+      .and(this.page.getByLabel(label))
+      .filter({ visible: true })
+      .first();
+  }
+
   /** Drags one finger from the element's centre to the left, in real touch events. */
   async swipeLeft(element: Locator, distance: number): Promise<void> {
     const stepCount = 10;
@@ -109,15 +127,14 @@ export class PreviewPage {
     if (box === null) {
       throw new Error(`Cannot swipe ${element}: it is not visible.`);
     }
-    const session = await this.page.context().newCDPSession(this.page);
     for (let stepIndex = 0; stepIndex <= stepCount; stepIndex++) {
       const x = box.x + box.width / 2 - (distance * stepIndex) / stepCount;
-      await session.send('Input.dispatchTouchEvent', {
+      await this.session.send('Input.dispatchTouchEvent', {
         type: stepIndex === 0 ? 'touchStart' : 'touchMove',
         touchPoints: [{ x, y: box.y + box.height / 2 }],
       });
     }
-    await session.send('Input.dispatchTouchEvent', {
+    await this.session.send('Input.dispatchTouchEvent', {
       type: 'touchEnd',
       touchPoints: [],
     });

@@ -28,7 +28,7 @@ export function DeviceFrame(): ReactElement {
           src={location.pathname}
           width={width}
           height={height}
-          style={{ scale }}
+          style={{ transform: `scale(${scale})` }}
         />
       </div>
       <div className="button-row" role="group" aria-label="Window size">

@@ -4,7 +4,7 @@ import { isFaultActive } from './faults';
 /** Keeps the app's data in localStorage, so that a reload is a restart. */
 export class BrowserStorage implements KeyValueStorage {
   async getItem(key: string): Promise<string | null> {
-    if (isFaultActive('storageRead')) {
+    if (key === 'snapshots' && isFaultActive('storageRead')) {
       throw new Error(`Cannot read "${key}": the storageRead fault is active.`);
     }
     return localStorage.getItem(key);

@@ -10,6 +10,10 @@ import type {
 import { FakeLinearGradient } from '../../fakes/FakeLinearGradient';
 import { TrackedNoteDetector } from '../../fakes/TrackedNoteDetector';
 import { UnavailableNoteDetector } from '../../fakes/UnavailableNoteDetector';
+import {
+  SNAPSHOT_DATA_FACTORIES,
+  type SnapshotDataName,
+} from '../../samples/sampleSnapshots';
 import { getSampleCount, loopSignal } from '../../signals/Signal';
 import { createStreamInput } from '../audio/AudioInput';
 import { decodeAudio } from '../audio/decodeAudio';
@@ -94,6 +98,11 @@ export class PreviewDevice implements PreviewControls {
 
   restartApp(): void {
     window.parent.location.reload();
+  }
+
+  replaceSnapshots(dataName: SnapshotDataName): void {
+    localStorage.setItem('snapshots', SNAPSHOT_DATA_FACTORIES[dataName]());
+    this.restartApp();
   }
 
   reinstallApp(): void {

@@ -55,11 +55,18 @@ export function DevelopmentPanel({
         ))}
       </PanelSection>
 
-      <PanelSection title="App">
-        <button onClick={() => device.restartApp()}>Restart</button>
-        <button onClick={() => device.reinstallApp()}>
-          Erase data and restart
+      <PanelSection title="Restart with">
+        <button onClick={() => device.restartApp()}>The same data</button>
+        <button onClick={() => device.replaceSnapshots('rehearsal')}>
+          A few snapshots
         </button>
+        <button onClick={() => device.replaceSnapshots('full')}>
+          500 snapshots
+        </button>
+        <button onClick={() => device.replaceSnapshots('corrupt')}>
+          Corrupt snapshots
+        </button>
+        <button onClick={() => device.reinstallApp()}>No data</button>
       </PanelSection>
     </div>
   );

@@ -1,0 +1,16 @@
+import type {
+  PreviewPage,
+  PreviewPageOptions,
+} from '../../dev/browser/PreviewPage';
+
+export interface ScreenState {
+  /** The start of each of its file names. */
+  name: string;
+  options?: PreviewPageOptions;
+  /** Takes the launched app to the state. */
+  prepare?(preview: PreviewPage): Promise<void>;
+  /** Text that shows that the state was reached. It is scrolled into view. */
+  expectedText: string | RegExp;
+  /** True if the state ends on a timer, so that each picture needs its own launch. */
+  isTransient?: boolean;
+}
