@@ -1,7 +1,5 @@
 import { spawnSync, type SpawnSyncReturns } from 'node:child_process';
-import path from 'node:path';
-
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+import { PROJECT_DIRECTORY } from '../node/projectDirectory';
 
 /** Runs `npm run analyze` as a user in workingDirectory would, for the tests and the benchmark. */
 export function spawnAnalyze(

@@ -5,10 +5,11 @@ import {
   type NoteActivations,
 } from '../../analysis/modelGeometry';
 import type { NoteDetector } from '../../services/NoteDetector';
+import { PROJECT_DIRECTORY } from './projectDirectory';
 
-export const MODEL_PATH = path.resolve(
-  __dirname,
-  '../../assets/models/basic-pitch.onnx',
+export const MODEL_PATH = path.join(
+  PROJECT_DIRECTORY,
+  'assets/models/basic-pitch.onnx',
 );
 
 /** The same options as the native module's. docs/model.md gives the reasons. */

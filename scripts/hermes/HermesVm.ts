@@ -1,11 +1,11 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { PROJECT_DIRECTORY } from '../../dev/node/projectDirectory';
 import { withTemporaryDirectory } from '../../dev/node/withTemporaryDirectory';
 import type { HermesTasks } from './entry';
 import type { Recording } from './Recording';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const MAX_OUTPUT_BYTE_COUNT = 2 ** 28;
 
 const HERMES_PATHS: Partial<Record<string, string>> = {
