@@ -7,16 +7,25 @@ type ModelOutputs = Record<keyof NoteActivations, ArrayBuffer>;
 
 /** Runs the model on the app's C++ Turbo Module. */
 export class DeviceNoteDetector implements NoteDetector {
+  private loadResult: Promise<void> | null = null;
+
   /** @param nativeModule Null if the app was built without the module. */
   constructor(
     private readonly nativeModule: Spec | null,
     private readonly modelBase64: string,
   ) {}
 
+  /** Loads once: the module would reject a second load while a call is in flight. */
   async loadModel(): Promise<void> {
-    await this.getNativeModule().loadModel(
+    this.loadResult ??= this.getNativeModule().loadModel(
       toByteArray(this.modelBase64).buffer,
     );
+    try {
+      await this.loadResult;
+    } catch (error) {
+      this.loadResult = null;
+      throw error;
+    }
   }
 
   async detectNotes(samples: Float32Array): Promise<NoteActivations> {

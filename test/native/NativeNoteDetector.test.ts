@@ -88,6 +88,14 @@ describe('activations', () => {
   });
 });
 
+test('accepts a repeated loadModel while a call is in flight', () => {
+  expect(() =>
+    runWithDetector(`
+      await detector.loadModel();
+      await Promise.all([detector.detectNotes(samples), detector.loadModel()]);`),
+  ).not.toThrow();
+});
+
 describe('errors', () => {
   test.each([
     ['not ONNX', Buffer.from('This is not a model.')],

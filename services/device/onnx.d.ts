@@ -1,0 +1,5 @@
+/** scripts/release/metroTransformer.js inlines the file. */
+declare module '*.onnx' {
+  const contentsBase64: string;
+  export default contentsBase64;
+}
