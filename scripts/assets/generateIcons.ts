@@ -68,7 +68,7 @@ async function writeImage(image: Sharp, relativePath: string): Promise<void> {
 /** Android 7 draws an icon without a mask or a background, so this fills the frame. */
 function fillFrame(mark: Buffer): Promise<Buffer> {
   const fill = `<svg width="${SOURCE_SIZE_PX}" height="${SOURCE_SIZE_PX}" viewBox="0 0 100 100">
-    <rect x="4" y="4" width="92" height="92" rx="22" fill="${BACKGROUND_COLOR}"/>
+    <rect x="2" y="2" width="96" height="96" rx="24" fill="${BACKGROUND_COLOR}"/>
   </svg>`;
   return sharp(Buffer.from(fill))
     .composite([{ input: mark }])
