@@ -1,33 +1,35 @@
 import { PITCH_COUNT } from '../../analysis/modelGeometry';
 import { addConvolution, addRowwiseConvolution } from './addConvolution';
+import {
+  addHarmonicConvolution,
+  addHarmonics,
+  BINS_PER_SEMITONE,
+} from './addHarmonics';
 import type { GraphBuilder, GraphTensor } from './GraphBuilder';
 import type { AddWeight } from './readWeights';
 
 /** Frames that the layers consume on each side of an output frame: 1 + 2 + 3 + 3 + 1. */
 export const CONTEXT_FRAME_COUNT = 10;
 
-const BINS_PER_SEMITONE = 3;
-const CONTOUR_BIN_COUNT = PITCH_COUNT * BINS_PER_SEMITONE;
-/** Distance in bins from a fundamental to its harmonics 1/2 and 1 to 7. */
-const HARMONIC_SHIFTS = [-36, 0, 36, 57, 72, 84, 93, 101];
-
 interface Layer {
   kernelName: string;
   biasName: string;
-  stride: number;
-  /** The fastest block size, by measurement. */
-  blockSize: number;
   activation: 'Relu' | 'Sigmoid';
 }
 
+interface BandedLayer extends Layer {
+  stride: number;
+  /** The fastest block size, by measurement. */
+  blockSize: number;
+}
+
+const CONTOUR_HIDDEN_LAYER: Layer = {
+  kernelName: 'conv2d_1/Conv2D_weights',
+  biasName: 'conv2d_1/Conv2D_bn_offset',
+  activation: 'Relu',
+};
+
 const LAYERS = {
-  contourHidden: {
-    kernelName: 'conv2d_1/Conv2D_weights',
-    biasName: 'conv2d_1/Conv2D_bn_offset',
-    stride: 1,
-    blockSize: 8,
-    activation: 'Relu',
-  },
   contourOutput: {
     kernelName: 'contours-reduced/Conv2D/ReadVariableOp',
     biasName: 'contours-reduced/BiasAdd/ReadVariableOp',
@@ -63,28 +65,7 @@ const LAYERS = {
     blockSize: 2,
     activation: 'Sigmoid',
   },
-} satisfies Record<string, Layer>;
-
-/** Returns shape [frames, bins, harmonics], with zeros where a harmonic is outside the spectrum. */
-function addHarmonicStack(
-  graph: GraphBuilder,
-  levels: GraphTensor,
-): GraphTensor {
-  const [frameCount, binCount] = levels.shape;
-  const leadingCount = -Math.min(...HARMONIC_SHIFTS);
-  const trailingCount =
-    CONTOUR_BIN_COUNT + Math.max(...HARMONIC_SHIFTS) - binCount;
-  const padded = graph.addPad(levels, 1, [leadingCount, trailingCount]);
-  const copies = HARMONIC_SHIFTS.map(shift =>
-    graph.addSlice(padded, 1, leadingCount + shift, CONTOUR_BIN_COUNT),
-  );
-  const planes = graph.addReshape(graph.addConcat(copies, 0), [
-    HARMONIC_SHIFTS.length,
-    frameCount,
-    CONTOUR_BIN_COUNT,
-  ]);
-  return graph.addTranspose(planes, [1, 2, 0]);
-}
+} satisfies Record<string, BandedLayer>;
 
 /** Repeats the bias for each column, because broadcasting is slow over so few channels. */
 function addBias(
@@ -110,7 +91,11 @@ export function addNetwork(
   addWeight: AddWeight,
   levels: GraphTensor,
 ): Record<'notes' | 'onsets', GraphTensor> {
-  const addLayer = (input: GraphTensor, layer: Layer): GraphTensor => {
+  const addActivation = (sums: GraphTensor, layer: Layer): GraphTensor => {
+    const biased = addBias(graph, sums, addWeight(layer.biasName));
+    return graph.addElementwise(layer.activation, biased);
+  };
+  const addLayer = (input: GraphTensor, layer: BandedLayer): GraphTensor => {
     const kernel = addWeight(layer.kernelName);
     const [, width, inputChannelCount, outputChannelCount] = kernel.shape;
     const convolve =
@@ -124,23 +109,29 @@ export function addNetwork(
       padding: (width - layer.stride) / 2,
       blockSize: layer.blockSize,
     });
-    const biased = addBias(graph, sums, addWeight(layer.biasName));
-    return graph.addElementwise(layer.activation, biased);
+    return addActivation(sums, layer);
   };
   const cropFrames = (input: GraphTensor, frameCount: number): GraphTensor =>
     graph.addSlice(input, 0, (input.shape[0] - frameCount) / 2, frameCount);
 
-  const harmonics = addHarmonicStack(graph, levels);
+  const harmonics = addHarmonics(graph, levels);
+  const contourFeatures = addActivation(
+    addHarmonicConvolution(
+      graph,
+      harmonics,
+      addWeight(CONTOUR_HIDDEN_LAYER.kernelName),
+    ),
+    CONTOUR_HIDDEN_LAYER,
+  );
   const notes = [
-    LAYERS.contourHidden,
     LAYERS.contourOutput,
     LAYERS.noteHidden,
     LAYERS.noteOutput,
-  ].reduce(addLayer, harmonics);
+  ].reduce(addLayer, contourFeatures);
 
   const [onsetKernelHeight] = addWeight(LAYERS.onsetHidden.kernelName).shape;
   const onsetFeatures = addLayer(
-    cropFrames(harmonics, notes.shape[0] + onsetKernelHeight - 1),
+    cropFrames(harmonics.stack, notes.shape[0] + onsetKernelHeight - 1),
     LAYERS.onsetHidden,
   );
   const onsets = addLayer(
