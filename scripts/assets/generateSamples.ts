@@ -2,10 +2,8 @@
  * Renders dev/samples/*.wav. Needs FluidSynth on the PATH and the FluidR3 GM
  * sound font, at SOUND_FONT_PATH if it is not where Debian installs it.
  */
-import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { WaveFile } from 'wavefile';
-import { SAMPLE_RATE_HZ } from '../../analysis/modelGeometry';
+import { writeWavFile } from '../../dev/node/writeWavFile';
 import { SAMPLE_CHORDS, type SampleChord } from '../../dev/samples/sampleChords';
 import { parseTones } from '../../dev/signals/parseTones';
 import { amplifySignal, mixSignals, type Signal } from '../../dev/signals/Signal';
@@ -35,10 +33,7 @@ function renderChord({ tones, programs }: SampleChord): Signal {
 }
 
 for (const chord of SAMPLE_CHORDS) {
-  const wav = new WaveFile();
-  wav.fromScratch(1, SAMPLE_RATE_HZ, '32f', renderChord(chord).samples);
-  wav.toBitDepth('16');
   const filePath = path.join(OUTPUT_DIRECTORY, `${chord.id}.wav`);
-  writeFileSync(filePath, wav.toBuffer());
+  writeWavFile(filePath, renderChord(chord));
   console.log(path.relative(process.cwd(), filePath));
 }
