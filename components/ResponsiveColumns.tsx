@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import type { Theme } from '../theme';
 import { Column, ContentColumn } from './layout';
@@ -15,15 +16,20 @@ interface ResponsiveColumnsProps {
   gap: keyof Theme['spacing'];
 }
 
-/** The content of a scrolling screen: two parts, side by side on a wide window and stacked otherwise. */
+/** The content of a scrolling StackScreen: two parts, side by side on a wide window and stacked otherwise. */
 export function ResponsiveColumns({
   first,
   second,
   gap,
 }: ResponsiveColumnsProps): ReactElement {
   const isWide = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
+  const insets = useSafeAreaInsets();
   return (
-    <Frame $gap={isWide ? 'xl' : gap} $isWide={isWide}>
+    <Frame
+      $gap={isWide ? 'xl' : gap}
+      $isWide={isWide}
+      $bottomInset={insets.bottom}
+    >
       <Part $gap={gap} $isWide={isWide}>
         {first}
       </Part>
@@ -34,12 +40,12 @@ export function ResponsiveColumns({
   );
 }
 
-const Frame = styled(ContentColumn)<{ $isWide: boolean }>(
-  ({ theme, $isWide }) => `
+const Frame = styled(ContentColumn)<{ $isWide: boolean; $bottomInset: number }>(
+  ({ theme, $isWide, $bottomInset }) => `
     flex-direction: ${$isWide ? 'row' : 'column'};
     max-width: ${$isWide ? MAX_TWO_COLUMN_WIDTH : theme.maxContentWidth}px;
     padding-top: ${theme.spacing.sm}px;
-    padding-bottom: ${theme.spacing.lg}px;
+    padding-bottom: ${theme.spacing.lg + $bottomInset}px;
   `,
 );
 

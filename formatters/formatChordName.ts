@@ -26,8 +26,12 @@ function formatGermanName(rootName: string, quality: ChordQuality): string {
       return `${rootName}-Dur`;
     case 'minor':
       return `${rootName.toLowerCase()}-Moll`;
-    default:
-      return rootName + QUALITY_SUFFIXES[quality];
+    default: {
+      // A space keeps the root legible before a suffix of letters: "Es sus4", but "Es7" and "Hm7".
+      const suffix = QUALITY_SUFFIXES[quality];
+      const needsSpace = rootName.length > 1 && /^[a-z]/.test(suffix);
+      return needsSpace ? `${rootName} ${suffix}` : rootName + suffix;
+    }
   }
 }
 

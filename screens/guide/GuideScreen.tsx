@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { FillingScrollView, ScreenContainer } from '../../components/layout';
+import { FillingScrollView } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { ResponsiveColumns } from '../../components/ResponsiveColumns';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { StackScreen } from '../../components/StackScreen';
 import { Section } from '../../components/Section';
 import type { ScreenProps } from '../../navigation';
 import { AboutSection } from './AboutSection';
@@ -13,8 +13,7 @@ export function GuideScreen({
   navigation,
 }: ScreenProps<'Guide'>): ReactElement {
   return (
-    <ScreenContainer>
-      <ScreenHeader title="Guide" onBack={navigation.goBack} />
+    <StackScreen title="Guide" onBack={navigation.goBack}>
       <FillingScrollView>
         <ResponsiveColumns
           gap="xl"
@@ -34,7 +33,7 @@ export function GuideScreen({
           }
         />
       </FillingScrollView>
-    </ScreenContainer>
+    </StackScreen>
   );
 }
 
@@ -66,7 +65,7 @@ function LimitsSection(): ReactElement {
       <Notice
         icon="timer-sand"
         title="Play, hold, check"
-        message="PureThird reads held chords of up to six notes. It does not follow moving music."
+        message="PureThird reads held chords and shows up to six notes. It does not follow moving music."
       />
       <Notice
         icon="account-group-outline"

@@ -19,7 +19,7 @@ export function ReferencePitchPanel({
   referenceHz,
   onChange,
 }: ReferencePitchPanelProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   return (
     <Panel $gap="xs">
       <Row>
@@ -62,7 +62,7 @@ export function ReferencePitchPanel({
           thumbSize={24}
           minimumTrackTintColor={colors.accent}
           maximumTrackTintColor={colors.trackTick}
-          thumbTintColor={colors.text}
+          thumbTintColor={isDark ? colors.text : colors.accent}
         />
         <LimitLabel>{MAX_REFERENCE_HZ}</LimitLabel>
       </Row>

@@ -2,14 +2,9 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import {
-  FillingScrollView,
-  FlexColumn,
-  Panel,
-  ScreenContainer,
-} from '../../components/layout';
+import { FillingScrollView, FlexColumn, Panel } from '../../components/layout';
 import { ResponsiveColumns } from '../../components/ResponsiveColumns';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { StackScreen } from '../../components/StackScreen';
 import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
 import { useSettings } from '../../contexts/SettingsContext';
@@ -32,8 +27,7 @@ export function SettingsScreen({
   navigation,
 }: ScreenProps<'Settings'>): ReactElement {
   return (
-    <ScreenContainer>
-      <ScreenHeader title="Settings" onBack={navigation.goBack} />
+    <StackScreen title="Settings" onBack={navigation.goBack}>
       <FillingScrollView>
         <ResponsiveColumns
           gap="xl"
@@ -46,7 +40,7 @@ export function SettingsScreen({
           }
         />
       </FillingScrollView>
-    </ScreenContainer>
+    </StackScreen>
   );
 }
 

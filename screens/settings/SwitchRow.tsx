@@ -43,7 +43,7 @@ export function SwitchRow({
     >
       <RowLabel>{label}</RowLabel>
       <Track $isOn={isOn}>
-        <Thumb $isOn={isOn} style={{ transform: [{ translateX }] }} />
+        <Thumb style={{ transform: [{ translateX }] }} />
       </Track>
     </RowButton>
   );
@@ -66,13 +66,12 @@ const Track = styled.View<{ $isOn: boolean }>`
   padding: ${THUMB_MARGIN}px;
   border-radius: ${TRACK_HEIGHT / 2}px;
   background-color: ${({ theme, $isOn }) =>
-    theme.colors[$isOn ? 'accent' : 'outline']};
+    theme.colors[$isOn ? 'accent' : 'trackTick']};
 `;
 
-const Thumb = styled(Animated.View)<{ $isOn: boolean }>`
+const Thumb = styled(Animated.View)`
   width: ${TRACK_HEIGHT - 2 * THUMB_MARGIN}px;
   height: ${TRACK_HEIGHT - 2 * THUMB_MARGIN}px;
   border-radius: ${TRACK_HEIGHT / 2}px;
-  background-color: ${({ theme, $isOn }) =>
-    theme.colors[$isOn ? 'onAccent' : 'secondaryText']};
+  background-color: ${({ theme }) => (theme.isDark ? theme.colors.text : theme.colors.background)};
 `;

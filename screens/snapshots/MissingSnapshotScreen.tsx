@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScreenContainer } from '../../components/layout';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { StackScreen } from '../../components/StackScreen';
 import { StatusMessage } from '../../components/StatusMessage';
 
 interface MissingSnapshotScreenProps {
@@ -14,13 +13,12 @@ export function MissingSnapshotScreen({
   onBack,
 }: MissingSnapshotScreenProps): ReactElement {
   return (
-    <ScreenContainer>
-      <ScreenHeader title={title} onBack={onBack} />
+    <StackScreen title={title} onBack={onBack}>
       <StatusMessage
         icon="trash-can-outline"
         title="This snapshot was deleted"
         description="Go back to choose another."
       />
-    </ScreenContainer>
+    </StackScreen>
   );
 }

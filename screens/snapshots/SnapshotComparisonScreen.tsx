@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
-import {
-  FillingScrollView,
-  Row,
-  ScreenContainer,
-} from '../../components/layout';
+import { FillingScrollView, Row } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { ResponsiveColumns } from '../../components/ResponsiveColumns';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { StackScreen } from '../../components/StackScreen';
 import { MAX_TRACK_CENTS } from '../../components/tunerBar/trackScale';
 import { useSnapshot } from '../../contexts/SnapshotsContext';
 import { formatSignedCents } from '../../formatters/formatCents';
@@ -43,8 +39,7 @@ export function SnapshotComparisonScreen({
   }
   const comparison = compareSnapshots(first, second);
   return (
-    <ScreenContainer>
-      <ScreenHeader title={TITLE} onBack={navigation.goBack} />
+    <StackScreen title={TITLE} onBack={navigation.goBack}>
       <FillingScrollView>
         <ResponsiveColumns
           gap="sm"
@@ -52,7 +47,7 @@ export function SnapshotComparisonScreen({
           second={<NoteRows comparison={comparison} />}
         />
       </FillingScrollView>
-    </ScreenContainer>
+    </StackScreen>
   );
 }
 
@@ -69,7 +64,7 @@ function Overview({ comparison }: ComparisonProps): ReactElement {
         <Notice
           icon="information-outline"
           title="Different reference pitches"
-          message={`Before is measured from ${before.referenceHz} Hz and after from ${after.referenceHz} Hz.`}
+          message={`Before is measured from ${before.referenceHz}\u00a0Hz and after from ${after.referenceHz}\u00a0Hz.`}
         />
       )}
     </>

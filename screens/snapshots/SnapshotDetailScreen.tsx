@@ -2,10 +2,9 @@ import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Dialog } from '../../components/Dialog';
-import { ScreenContainer } from '../../components/layout';
 import { OutlineButton } from '../../components/OutlineButton';
 import { ResponsiveColumns } from '../../components/ResponsiveColumns';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { StackScreen } from '../../components/StackScreen';
 import { useSnapshot, useSnapshotStore } from '../../contexts/SnapshotsContext';
 import { MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from '../../domain/Snapshot';
 import type { ScreenProps } from '../../navigation';
@@ -49,8 +48,7 @@ export function SnapshotDetailScreen({
   }
 
   return (
-    <ScreenContainer>
-      <ScreenHeader title={TITLE} onBack={navigation.goBack} />
+    <StackScreen title={TITLE} onBack={navigation.goBack}>
       <FormScrollView>
         <ResponsiveColumns
           gap="lg"
@@ -91,6 +89,6 @@ export function SnapshotDetailScreen({
         onConfirm={deleteSnapshot}
         onCancel={() => setIsConfirming(false)}
       />
-    </ScreenContainer>
+    </StackScreen>
   );
 }

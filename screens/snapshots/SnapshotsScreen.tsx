@@ -2,13 +2,9 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import {
-  ContentColumn,
-  FillingScrollView,
-  ScreenContainer,
-} from '../../components/layout';
+import { ContentColumn, FillingScrollView } from '../../components/layout';
 import { OutlineButton } from '../../components/OutlineButton';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { StackScreen } from '../../components/StackScreen';
 import { StatusMessage } from '../../components/StatusMessage';
 import type { TextButtonProps } from '../../components/TextButton';
 import {
@@ -89,12 +85,11 @@ export function SnapshotsScreen({
   );
 
   return (
-    <ScreenContainer>
-      <ScreenHeader
-        title="Snapshots"
-        onBack={navigation.goBack}
-        action={getHeaderAction()}
-      />
+    <StackScreen
+      title="Snapshots"
+      onBack={navigation.goBack}
+      action={getHeaderAction()}
+    >
       {snapshots.length > 0 ? (
         <SnapshotList
           snapshots={snapshots}
@@ -118,7 +113,7 @@ export function SnapshotsScreen({
           onCompare={() => openComparison(selectedIds)}
         />
       )}
-    </ScreenContainer>
+    </StackScreen>
   );
 }
 

@@ -1,12 +1,12 @@
 import type { KeyValueStorage } from '../KeyValueStorage';
+import { ObservableState } from '../ObservableState';
 
 /**
- * Observable state, for `useSyncExternalStore`, that is backed by one storage
- * key. What is stored is never lost: operations run one at a time, nothing is
- * written until a read has succeeded, and corrupt text is backed up first.
+ * State that is backed by one storage key. What is stored is never lost:
+ * operations run one at a time, nothing is written until a read has succeeded,
+ * and corrupt text is backed up first.
  */
-export abstract class PersistentStore<State> {
-  private readonly listeners = new Set<() => void>();
+export abstract class PersistentStore<State> extends ObservableState<State> {
   private queue: Promise<void> = Promise.resolve();
   private hasBeenRead = false;
   private corruptTextToBackUp: string | null = null;
@@ -16,16 +16,11 @@ export abstract class PersistentStore<State> {
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly key: string,
-    private state: State,
+    initialState: State,
     private readonly onWriteFailure: () => void,
-  ) {}
-
-  readonly getState = (): State => this.state;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  ) {
+    super(initialState);
+  }
 
   /**
    * Reads storage unless that has already succeeded, and repeats the last write
@@ -49,11 +44,6 @@ export abstract class PersistentStore<State> {
   protected abstract mergeStoredText(text: string | null): boolean;
 
   protected abstract serializeState(): string;
-
-  protected setState(state: State): void {
-    this.state = state;
-    this.listeners.forEach(listener => listener());
-  }
 
   /** Requests that are made during a slow write share one later write, of the latest state. */
   protected requestWrite(): void {

@@ -21,7 +21,7 @@ export function CentsTransition({
 }: CentsTransitionProps): ReactElement {
   const beforeSize = Math.round(size * BEFORE_SIZE_RATIO);
   return (
-    <Row $gap="sm">
+    <Row $gap="xs">
       <SizedText $size={beforeSize} $weight="medium" $color="secondaryText">
         {formatCents(beforeCents)}
       </SizedText>

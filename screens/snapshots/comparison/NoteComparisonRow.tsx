@@ -4,7 +4,6 @@ import { AppText } from '../../../components/AppText';
 import { Panel, Row } from '../../../components/layout';
 import { BarNoteName } from '../../../components/tunerBar/BarNoteName';
 import { useSettings } from '../../../contexts/SettingsContext';
-import { formatCents } from '../../../formatters/formatCents';
 import {
   formatNoteOutcome,
   formatSpokenChange,
@@ -27,13 +26,6 @@ interface NoteComparisonRowProps {
   rangeCents: number;
 }
 
-/** Returns "3", or "3 → R" if the note's role differs between the snapshots. */
-function formatRoles({ before, after }: NoteComparison): string {
-  const roles = new Set([before?.role, after?.role]);
-  roles.delete(undefined);
-  return [...roles].join(' → ');
-}
-
 export function NoteComparisonRow({
   note,
   chord,
@@ -52,17 +44,22 @@ export function NoteComparisonRow({
       testID="note-comparison"
       accessible
       aria-label={`${spokenName}, ${spokenChange}`}
-      $gap="sm"
+      $gap="xs"
     >
       <Row $gap="sm">
-        <BarNoteName {...getNoteNameParts(midi, settings, chord)} size={size} />
-        <RoleText
+        <NameColumn>
+          <BarNoteName
+            {...getNoteNameParts(midi, settings, chord)}
+            size={size}
+          />
+        </NameColumn>
+        <OutcomeText
           $variant="caption"
-          $color="secondaryText"
-          maxFontSizeMultiplier={1.3}
+          $color={getChangeColor(change)}
+          maxFontSizeMultiplier={1.15}
         >
-          {formatRoles(note)}
-        </RoleText>
+          {outcome}
+        </OutcomeText>
         <CentsTransition
           beforeCents={beforeCents}
           afterCents={afterCents}
@@ -74,28 +71,16 @@ export function NoteComparisonRow({
         afterCents={afterCents}
         rangeCents={rangeCents}
       />
-      <OutcomeRow $gap="sm">
-        <AppText $variant="caption" $color={getChangeColor(change)}>
-          {outcome}
-        </AppText>
-        {change !== null && change.changeCents !== 0 && (
-          <AppText $variant="footnote" $color="secondaryText">
-            moved {formatCents(change.changeCents)}
-          </AppText>
-        )}
-      </OutcomeRow>
     </Panel>
   );
 }
 
-const RoleText = styled(AppText)`
-  flex: 1;
-  margin-top: ${({ theme }) => theme.spacing.xs}px;
-  font-family: '${({ theme }) => theme.fonts.bold}';
+const NameColumn = styled.View`
+  min-width: 44px;
 `;
 
-const OutcomeRow = styled(Row)`
-  flex-wrap: wrap;
-  justify-content: space-between;
-  margin-vertical: -2px;
+/** The margin brings the text down to the name's baseline. */
+const OutcomeText = styled(AppText)`
+  flex: 1;
+  margin-top: ${({ theme }) => theme.spacing.xs}px;
 `;

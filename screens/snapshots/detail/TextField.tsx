@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import styled, { css, useTheme } from 'styled-components/native';
 import { AppText, FieldLabel } from '../../../components/AppText';
 import { Row } from '../../../components/layout';
 import { countCodePoints, limitText } from '../../../domain/textLimits';
@@ -9,6 +9,7 @@ import { useFormViewport } from './FormScrollView';
 import { useThrottledDraft } from './useThrottledDraft';
 
 const MIN_MULTILINE_HEIGHT = 96;
+const MAX_FONT_SCALE = 1.5;
 
 /** The label line and its gap, at the largest font scale. */
 const HEADER_HEIGHT = 34;
@@ -42,10 +43,12 @@ export function TextField({
   );
   const fieldRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const [contentHeight, setContentHeight] = useState(0);
   const length = countCodePoints(text);
   const minHeight = isMultiline ? MIN_MULTILINE_HEIGHT : minTouchSize;
   const maxHeight = isFocused ? maxFieldHeight - HEADER_HEIGHT : Infinity;
+  const heightStyle = Number.isFinite(maxHeight)
+    ? { minHeight: Math.min(minHeight, maxHeight), maxHeight }
+    : { minHeight };
 
   function handleFocus(): void {
     setIsFocused(true);
@@ -70,7 +73,10 @@ export function TextField({
           {length} / {maxLength}
         </AppText>
       </HeaderRow>
-      <InputFrame $isFocused={isFocused}>
+      <InputFrame $isFocused={isFocused} style={heightStyle}>
+        <SizingText aria-hidden maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {`${text || placeholder} `}
+        </SizingText>
         <Input
           aria-label={label}
           value={text}
@@ -78,7 +84,7 @@ export function TextField({
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           multiline
           returnKeyType={isMultiline ? 'default' : 'done'}
           submitBehavior={isMultiline ? 'newline' : 'blurAndSubmit'}
@@ -86,14 +92,8 @@ export function TextField({
           onChangeText={nextText =>
             changeText(limitText(nextText, maxLength, text))
           }
-          onContentSizeChange={({ nativeEvent }) =>
-            setContentHeight(nativeEvent.contentSize.height)
-          }
           onFocus={handleFocus}
           onBlur={handleBlur}
-          style={{
-            height: Math.min(maxHeight, Math.max(minHeight, contentHeight)),
-          }}
         />
       </InputFrame>
     </View>
@@ -106,6 +106,7 @@ const HeaderRow = styled(Row)`
 
 const InputFrame = styled.View<{ $isFocused: boolean }>(
   ({ theme, $isFocused }) => `
+    overflow: hidden;
     border-width: ${theme.outlineWidth}px;
     border-radius: ${theme.radii.medium}px;
     border-color: ${theme.colors[$isFocused ? 'accent' : 'surface']};
@@ -113,14 +114,32 @@ const InputFrame = styled.View<{ $isFocused: boolean }>(
   `,
 );
 
-/** The frame's border shows the focus, in place of the default outline. */
-const Input = styled.TextInput(
+const textStyle = css(
   ({ theme }) => `
     padding: ${theme.spacing.md}px;
-    outline-width: 0px;
-    outline-style: solid;
     font-family: '${theme.fonts.regular}';
     font-size: ${theme.typography.body.size}px;
     color: ${theme.colors.text};
   `,
 );
+
+/**
+ * An invisible copy of the text that gives the frame its height. The input's
+ * onContentSizeChange cannot: iOS sends it only after the height has changed.
+ */
+const SizingText = styled.Text`
+  ${textStyle}
+  opacity: 0;
+`;
+
+/** The frame's border shows the focus, in place of the default outline. */
+const Input = styled.TextInput`
+  ${textStyle}
+  position: absolute;
+  top: 0;
+  right: 0;
+  bottom: 0;
+  left: 0;
+  outline-width: 0px;
+  outline-style: solid;
+`;

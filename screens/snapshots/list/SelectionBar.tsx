@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
 import { ContentColumn } from '../../../components/layout';
@@ -16,8 +17,9 @@ export function SelectionBar({
   selectedCount,
   onCompare,
 }: SelectionBarProps): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
-    <BarFrame>
+    <BarFrame $bottomInset={insets.bottom}>
       <ContentColumn>
         {selectedCount === COMPARED_COUNT ? (
           <OutlineButton
@@ -36,8 +38,9 @@ export function SelectionBar({
   );
 }
 
-const BarFrame = styled.View(
-  ({ theme }) => `
+const BarFrame = styled.View<{ $bottomInset: number }>(
+  ({ theme, $bottomInset }) => `
+    margin-bottom: ${$bottomInset}px;
     min-height: ${theme.minTouchSize + 2 * theme.spacing.md}px;
     justify-content: center;
     border-top-width: 1px;

@@ -2,6 +2,7 @@ import { useMemo, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { SectionList } from 'react-native';
 import type { Swipeable } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { AppText, FieldLabel } from '../../../components/AppText';
 import { ContentColumn } from '../../../components/layout';
@@ -41,6 +42,7 @@ export function SnapshotList({
 }: SnapshotListProps): ReactElement {
   const { settings } = useSettings();
   const sections = useMemo(() => groupSnapshotsByDay(snapshots), [snapshots]);
+  const insets = useSafeAreaInsets();
   const openRowRef = useRef<Swipeable>(null);
 
   function renderRow({ item }: { item: Snapshot }): ReactElement {
@@ -88,6 +90,7 @@ export function SnapshotList({
           )}
         </FooterColumn>
       }
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
       stickySectionHeadersEnabled={false}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={RENDER_WINDOW_SIZE}
