@@ -1,7 +1,7 @@
 const darkColors = {
   background: '#000000',
   surface: '#17191A',
-  /** Toasts and dialogs, which are drawn over surfaces. */
+  /** Toasts, which are drawn over surfaces. */
   raisedSurface: '#2A2E30',
   outline: '#33383A',
   text: '#FFFFFF',
@@ -26,7 +26,7 @@ export type ColorName = keyof typeof darkColors;
 const lightColors: Record<ColorName, string> = {
   background: '#FFFFFF',
   surface: '#F0F3F3',
-  raisedSurface: '#FFFFFF',
+  raisedSurface: '#E2EAEA',
   outline: '#C9D0D1',
   text: '#0B0C0D',
   secondaryText: '#545C5E',

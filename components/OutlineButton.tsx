@@ -7,15 +7,16 @@ import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Touchable } from './Touchable';
 
+/** A filled button has no border colour: Android would show the overlap while it is translucent. */
 interface VariantColors {
-  border: ColorName;
+  border?: ColorName;
   fill?: ColorName;
   content: ColorName;
 }
 
 const VARIANT_COLORS = {
   outlined: { border: 'accent', content: 'text' },
-  filled: { border: 'accent', fill: 'accent', content: 'onAccent' },
+  filled: { fill: 'accent', content: 'onAccent' },
   neutral: { border: 'outline', content: 'text' },
   destructive: { border: 'red', content: 'red' },
 } satisfies Record<string, VariantColors>;
@@ -85,7 +86,7 @@ const ButtonFrame = styled(Touchable)<{
     padding: ${theme.spacing.xs}px ${$isStacked ? 0 : theme.spacing.sm}px;
     border-width: ${theme.outlineWidth}px;
     border-radius: ${theme.radii.medium}px;
-    border-color: ${theme.colors[$colors.border]};
+    border-color: ${$colors.border ? theme.colors[$colors.border] : 'transparent'};
     background-color: ${$colors.fill ? theme.colors[$colors.fill] : 'transparent'};
   `,
 );

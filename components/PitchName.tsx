@@ -5,7 +5,7 @@ import { SizedText } from './SizedText';
 import type { FontWeightName } from './SizedText';
 
 const ACCIDENTAL_PATTERN = /([♭♯])/;
-const ACCIDENTAL_SIZE_RATIO = 0.72;
+const ACCIDENTAL_SIZE_RATIO = 0.76;
 
 interface PitchNameProps {
   /** A note or chord name, such as "B♭" or "Cm7♭5". */
@@ -28,18 +28,20 @@ export function PitchName({
   const parts = name.split(ACCIDENTAL_PATTERN).filter(part => part !== '');
   return (
     <PartRow>
-      {parts.map((part, partIndex) => (
-        <SizedText
-          key={partIndex}
-          $size={
-            ACCIDENTAL_PATTERN.test(part) ? size * ACCIDENTAL_SIZE_RATIO : size
-          }
-          $weight={weight}
-          $color={color}
-        >
-          {part}
-        </SizedText>
-      ))}
+      {parts.map((part, partIndex) => {
+        const isAccidental = ACCIDENTAL_PATTERN.test(part);
+        const PartText = isAccidental ? AccidentalText : SizedText;
+        return (
+          <PartText
+            key={partIndex}
+            $size={isAccidental ? size * ACCIDENTAL_SIZE_RATIO : size}
+            $weight={weight}
+            $color={color}
+          >
+            {part}
+          </PartText>
+        );
+      })}
     </PartRow>
   );
 }
@@ -47,4 +49,9 @@ export function PitchName({
 const PartRow = styled.View`
   flex-direction: row;
   align-items: flex-start;
+`;
+
+/** Lowered from the row's top until the glyph's top meets that of the capitals. */
+const AccidentalText = styled(SizedText)`
+  top: ${({ $size }) => $size * 0.1}px;
 `;

@@ -26,7 +26,9 @@ function renderToast(
     >
       <ToastCard $gap="sm">
         {icon}
-        <ToastMessage maxFontSizeMultiplier={1.5}>{text1}</ToastMessage>
+        <ToastMessage $variant="caption" maxFontSizeMultiplier={1.5}>
+          {text1}
+        </ToastMessage>
         {action && <TextButton {...action} />}
       </ToastCard>
     </ToastColumn>
@@ -72,4 +74,5 @@ const ToastMessage = styled(AppText)`
   flex: 1;
   padding: ${({ theme }) => theme.spacing.sm}px;
   padding-left: 0;
+  font-family: '${({ theme }) => theme.fonts.medium}';
 `;

@@ -5,9 +5,12 @@ import type { NoteNameParts } from '../../formatters/formatNoteName';
 import { PitchName } from '../PitchName';
 import { SizedText } from '../SizedText';
 
-/** A name of three letters, such as "Des" or "Sol", shrinks by this ratio to fit its column. */
+/** A name of three or more characters, such as "Des" or "Fa♯", shrinks by this ratio to fit its column. */
 const LONG_NAME_SIZE_RATIO = 0.8;
 const MIN_DETAIL_SIZE = 11;
+
+/** Distance from the bottom of a SizedText to its baseline, per unit of font size. */
+const DESCENT_RATIO = 0.2;
 
 interface BarNoteNameProps extends NoteNameParts {
   size: number;
@@ -38,9 +41,6 @@ export const BarNoteName = memo(function BarNoteNameContent({
     </NameRow>
   );
 });
-
-/** Distance from the bottom of a SizedText to its baseline, per unit of font size. */
-const DESCENT_RATIO = 0.2;
 
 const NameRow = styled.View<{ $gap: number }>`
   flex-direction: row;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { formatCents } from '../../formatters/formatCents';
 import { getTuningGrade } from '../../music/tolerance';
 import { Icon } from '../Icon';
@@ -32,7 +33,7 @@ export function CentsValue({
 }: CentsValueProps): ReactElement {
   const color = getTuningColor(offTargetCents);
   return (
-    <Row>
+    <ValueRow $size={size}>
       {offTargetCents !== null && (
         <Icon
           name={getTuningIcon(offTargetCents)}
@@ -43,6 +44,10 @@ export function CentsValue({
       <SizedText $size={size} $weight="bold" $color={color}>
         {formatCents(displayedCents)}
       </SizedText>
-    </Row>
+    </ValueRow>
   );
 }
+
+const ValueRow = styled(Row)<{ $size: number }>`
+  gap: ${({ $size }) => Math.round($size / 10)}px;
+`;

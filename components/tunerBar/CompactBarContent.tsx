@@ -17,7 +17,7 @@ const NAME_WIDTH = 42;
 const LONG_NAME_EXTRA_WIDTH = 12;
 const TRANSPOSED_EXTRA_WIDTH = 14;
 const ROLE_WIDTH = 20;
-const CENTS_WIDTH = 80;
+const CENTS_WIDTH = 82;
 
 /** Larger text would leave too little width for the track on a 360 dp phone. */
 const MAX_FONT_SCALE = 1.15;

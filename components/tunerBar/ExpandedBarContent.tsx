@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { formatSignedCents } from '../../formatters/formatCents';
 import { AppText } from '../AppText';
-import { Column, Row } from '../layout';
+import { Row } from '../layout';
 import { SizedText } from '../SizedText';
 import { BarCents } from './BarCents';
 import { BarNoteName } from './BarNoteName';
@@ -25,7 +25,7 @@ export function ExpandedBarContent({
 }: ExpandedBarContentProps): ReactElement {
   const { concertName, octave, writtenName, roleName, targetCents } = values;
   return (
-    <Column $gap="xs">
+    <ContentFrame>
       <Row $gap="sm">
         <BarNoteName
           concertName={concertName}
@@ -53,9 +53,14 @@ export function ExpandedBarContent({
         offTargetCents={values.offTargetCents}
         height={Math.round(TRACK_HEIGHT * scale)}
       />
-    </Column>
+    </ContentFrame>
   );
 }
+
+const ContentFrame = styled.View`
+  flex-grow: 1;
+  justify-content: space-evenly;
+`;
 
 const RoleBadge = styled.View<{ $isRoot: boolean; $size: number }>`
   min-width: ${({ $size }) => $size}px;

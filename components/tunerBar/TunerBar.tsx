@@ -88,7 +88,7 @@ const frameStyle = css<FrameProps>(
     padding: ${$layout === 'expanded' ? '4px 12px' : '1px 8px'};
     border-width: ${theme.outlineWidth}px;
     border-radius: ${theme.radii.medium}px;
-    border-color: ${$isSelected ? theme.colors.accent : theme.colors.surface};
+    border-color: ${$isSelected ? theme.colors.accent : 'transparent'};
     background-color: ${theme.colors.surface};
   `,
 );

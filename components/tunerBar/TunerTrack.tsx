@@ -117,7 +117,10 @@ const TargetLine = memo(function TargetLineContent({
   const height = trackHeight + 2 * TARGET_OVERHANG;
   const lineEnd = height - TARGET_OVERHANG;
   return (
-    <TargetFrame style={{ transform: [{ translateX: offset }] }}>
+    <TargetFrame
+      testID="target-line"
+      style={{ transform: [{ translateX: offset }] }}
+    >
       <Svg width={TARGET_WIDTH} height={height}>
         <Path
           d={`M0 0H10L6 ${TARGET_OVERHANG}V${lineEnd}L10 ${height}H0L4 ${lineEnd}V${TARGET_OVERHANG}z`}

@@ -24,7 +24,7 @@ export function BarList({ midis, listLayout }: BarListProps): ReactElement {
       {midis.map(midi => (
         <LiveBar key={midi} midi={midi} listLayout={listLayout} />
       ))}
-      {listLayout.barLayout === 'expanded' && <ScaleLegend />}
+      {listLayout.hasLegend && <ScaleLegend />}
     </ListFrame>
   );
 }

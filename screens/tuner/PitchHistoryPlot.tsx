@@ -4,6 +4,7 @@ import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 import { SizedText } from '../../components/SizedText';
 import { getTuningColor } from '../../components/tunerBar/getTuningColor';
+import { MAX_TRACK_CENTS } from '../../components/tunerBar/trackScale';
 import { useReadingSelector } from '../../contexts/useReadingSelector';
 import { formatSignedCents } from '../../formatters/formatCents';
 import { formatSpokenCents } from '../../formatters/formatSpokenText';
@@ -11,7 +12,6 @@ import { IN_TUNE_TOLERANCE_CENTS } from '../../music/tolerance';
 import {
   createPitchHistoryPath,
   getPlotY,
-  MAX_PLOT_CENTS,
   PLOT_INSET,
 } from './pitchHistoryPath';
 
@@ -20,9 +20,9 @@ export function PitchHistoryPlot({ height }: { height: number }): ReactElement {
     <PlotRow>
       <PlotLines height={height} />
       <AxisColumn aria-hidden>
-        <AxisLabel>{formatSignedCents(MAX_PLOT_CENTS)}</AxisLabel>
+        <AxisLabel>{formatSignedCents(MAX_TRACK_CENTS)}</AxisLabel>
         <AxisLabel>±{IN_TUNE_TOLERANCE_CENTS}¢</AxisLabel>
-        <AxisLabel>{formatSignedCents(-MAX_PLOT_CENTS)}</AxisLabel>
+        <AxisLabel>{formatSignedCents(-MAX_TRACK_CENTS)}</AxisLabel>
       </AxisColumn>
     </PlotRow>
   );

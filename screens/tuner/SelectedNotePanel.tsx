@@ -20,11 +20,15 @@ import { Chip } from './Chip';
 import { PitchHistoryPlot } from './PitchHistoryPlot';
 import { selectGroupText } from './selectGroupText';
 
+/** From this width the "You are…" line fits beside the buttons, which saves a line in landscape. */
+const MIN_WIDE_PANEL_WIDTH = 420;
+
 interface SelectedNotePanelProps {
   midi: number;
   plotHeight: number;
   /** True if the bars are too compact to hold the "You are…" line themselves. */
   isGroupLineShown: boolean;
+  width: number;
 }
 
 /** The selected note's name, pitch history and root lock. It stays while the note is absent. */
@@ -32,6 +36,7 @@ export function SelectedNotePanel({
   midi,
   plotHeight,
   isGroupLineShown,
+  width,
 }: SelectedNotePanelProps): ReactElement {
   const { readingStore } = useListeningServices();
   const { settings } = useSettings();
@@ -48,6 +53,7 @@ export function SelectedNotePanel({
       isSounding: reading.notes.some(note => note.midi === midi),
     }),
   );
+  const isGroupLineInHeader = isGroupLineShown && width >= MIN_WIDE_PANEL_WIDTH;
 
   return (
     <NotePanel testID="selected-note-panel">
@@ -62,13 +68,17 @@ export function SelectedNotePanel({
           >
             My note: {name}
           </AppText>
-          <AppText
-            $variant="footnote"
-            $color="secondaryText"
-            maxFontSizeMultiplier={1.15}
-          >
-            {isSounding ? 'Last 10 seconds' : 'Not sounding'}
-          </AppText>
+          {isGroupLineInHeader ? (
+            <GroupLine />
+          ) : (
+            <AppText
+              $variant="footnote"
+              $color="secondaryText"
+              maxFontSizeMultiplier={1.15}
+            >
+              {isSounding ? 'Last 10 seconds' : 'Not sounding'}
+            </AppText>
+          )}
         </FlexColumn>
         <Chip
           label={isLockedRoot ? 'Release root' : 'Use as root'}
@@ -84,7 +94,7 @@ export function SelectedNotePanel({
         </CloseButton>
       </Row>
       <PitchHistoryPlot height={plotHeight} />
-      {isGroupLineShown && <GroupLine />}
+      {isGroupLineShown && !isGroupLineInHeader && <GroupLine />}
     </NotePanel>
   );
 }
@@ -97,7 +107,7 @@ function GroupLine(): ReactElement {
       aria-label={formatSpokenText(text)}
       $variant="caption"
       $color="accent"
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={1.15}
     >
       {text}
     </GroupText>
@@ -117,6 +127,5 @@ const CloseButton = styled(Touchable)`
 `;
 
 const GroupText = styled(AppText)`
-  margin-top: 2px;
   font-family: '${({ theme }) => theme.fonts.medium}';
 `;

@@ -22,7 +22,7 @@ const INNER_AXIS_LABELS = [
   { frequencyHz: 880, text: '880' },
   { frequencyHz: 1760, text: '1.8k' },
 ];
-const AXIS_HEIGHT = 18;
+const AXIS_HEIGHT = 20;
 const AXIS_LABEL_WIDTH = 40;
 const MARKER_WIDTH = 12;
 
@@ -117,7 +117,7 @@ const COLOR_SCALE_STYLE = { width: 6, borderRadius: 3 };
 const SpectrumFrame = styled(Panel)`
   flex-direction: row;
   gap: 6px;
-  padding: 8px 10px 2px;
+  padding: 8px 10px 1px;
 `;
 
 const PlotFrame = styled.View<{ $height: number }>`

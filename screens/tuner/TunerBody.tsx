@@ -16,8 +16,8 @@ import { TunerMessage } from './TunerMessage';
 /** The bars' area on a typical phone, used until the first layout. */
 const INITIAL_LIST_SIZE: Size = { width: 358, height: 520 };
 
-/** Height of a message with its icon and buttons, and of the last chord's card. */
-const FULL_MESSAGE_HEIGHT = 210;
+/** Height of a message with its icon, and of the last chord's card. */
+const FULL_MESSAGE_HEIGHT = 180;
 const LAST_CHORD_HEIGHT = 110;
 
 interface TunerBodyProps {
@@ -42,7 +42,11 @@ export function TunerBody({
   const [listSize, setListSize] = useState(INITIAL_LIST_SIZE);
 
   const hasNotes = midis.length > 0;
-  const listLayout = getBarListLayout(listSize, Math.max(1, midis.length));
+  const listLayout = getBarListLayout(
+    listSize,
+    Math.max(1, midis.length),
+    selectedMidi !== null,
+  );
   const hasMicrophone =
     listeningState.status === 'listening' ||
     (listeningState.status === 'paused' && listeningState.reason !== 'failure');
@@ -69,6 +73,7 @@ export function TunerBody({
         <SelectedNotePanel
           midi={selectedMidi}
           plotHeight={plotHeight}
+          width={listSize.width}
           isGroupLineShown={listLayout.barLayout === 'compact'}
         />
       )}

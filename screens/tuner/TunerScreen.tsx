@@ -73,7 +73,7 @@ export function TunerScreen({
       <Dialog
         isVisible={isLimitDialogVisible}
         title="Snapshots are full"
-        message={`You have ${MAX_SNAPSHOT_COUNT} snapshots, the most PureThird keeps. Delete some old ones to save this chord.`}
+        message={`You have ${MAX_SNAPSHOT_COUNT} snapshots, the most PureThird keeps. Delete some old ones to save more.`}
         confirmLabel="Delete old ones"
         cancelLabel="Not now"
         onConfirm={openSnapshots}

@@ -1,15 +1,21 @@
+import {
+  clampTrackCents,
+  MAX_TRACK_CENTS,
+} from '../../components/tunerBar/trackScale';
 import { PITCH_HISTORY_LENGTH } from '../../services/ReadingStore';
 import type { Size } from './tunerLayout';
 
-/** Half the bars' scale, so that the ±3¢ range is tall enough to aim for. */
-export const MAX_PLOT_CENTS = 25;
+/** The scale is linear below this and logarithmic above, so that the ±3¢ range is tall enough to aim for. */
+const LINEAR_RANGE_CENTS = 5;
 
 /** Keeps the line and its end marker inside the plot. */
 export const PLOT_INSET = 5;
 
-/** Sharp is up. Values beyond MAX_PLOT_CENTS stop at the edge. */
+/** Sharp is up. Values beyond the bars' scale stop at the edge. */
 export function getPlotY(offTargetCents: number, plotHeight: number): number {
-  const position = Math.min(1, Math.max(-1, offTargetCents / MAX_PLOT_CENTS));
+  const position =
+    Math.asinh(clampTrackCents(offTargetCents) / LINEAR_RANGE_CENTS) /
+    Math.asinh(MAX_TRACK_CENTS / LINEAR_RANGE_CENTS);
   return plotHeight / 2 - position * (plotHeight / 2 - PLOT_INSET);
 }
 

@@ -20,6 +20,7 @@ export interface BarListLayout {
   scale: number;
   gap: number;
   maxBarHeight: number;
+  hasLegend: boolean;
 }
 
 const MIN_LANDSCAPE_WIDTH = 560;
@@ -29,26 +30,17 @@ const SCREEN_MARGIN = 16;
 
 /** A bar on a 390 dp phone, at which scale is 1. */
 const BASE_BAR_WIDTH = 358;
+const MIN_BAR_SCALE = 0.75;
 const MAX_BAR_SCALE = 1.5;
 
-/** An expanded bar is `fixedHeight + scaledHeight * scale` tall, and likewise a compact one. */
-const EXPANDED = {
-  fixedHeight: 32,
-  scaledHeight: 86,
-  maxHeight: 176,
-  gap: 6,
-  minScale: 0.8,
-};
-const COMPACT = {
-  fixedHeight: 14,
-  scaledHeight: 32,
-  maxHeight: 96,
-  gap: 4,
-  minScale: 0.75,
+/** A bar needs `fixedHeight + scaledHeight * scale`, and grows to at most maxHeight. */
+const BAR_METRICS = {
+  expanded: { fixedHeight: 26, scaledHeight: 86, maxHeight: 176, gap: 6 },
+  compact: { fixedHeight: 14, scaledHeight: 32, maxHeight: 96, gap: 4 },
 };
 
-/** The scale legend, and one bar's "You are…" line. */
-const EXPANDED_LIST_EXTRA_HEIGHT = 42;
+/** Height of the scale legend, and of the selected bar's "You are…" line. */
+const TEXT_LINE_HEIGHT = 24;
 
 function clamp(value: number, minimum: number, maximum: number): number {
   return Math.min(maximum, Math.max(minimum, value));
@@ -70,33 +62,41 @@ export function getScreenLayout({ width, height }: Size): ScreenLayout {
   };
 }
 
-/** Uses expanded bars if barCount of them fit listSize at a legible scale, and compact ones otherwise. */
+/**
+ * Uses expanded bars if barCount of them fit listSize, and compact ones
+ * otherwise. The legend is shown only if the bars need not shrink for it.
+ */
 export function getBarListLayout(
   listSize: Size,
   barCount: number,
+  hasSelection: boolean,
 ): BarListLayout {
-  function getHeightScale(metrics: typeof COMPACT, listHeight: number): number {
-    const barHeight = (listHeight - metrics.gap * (barCount - 1)) / barCount;
-    return (barHeight - metrics.fixedHeight) / metrics.scaledHeight;
+  function getHeightScale(layout: TunerBarLayout, listHeight: number): number {
+    const { gap, fixedHeight, scaledHeight } = BAR_METRICS[layout];
+    const barHeight = (listHeight - gap * (barCount - 1)) / barCount;
+    return (barHeight - fixedHeight) / scaledHeight;
   }
-  const expandedScale = getHeightScale(
-    EXPANDED,
-    listSize.height - EXPANDED_LIST_EXTRA_HEIGHT,
-  );
-  const isExpanded = expandedScale >= EXPANDED.minScale;
-  const metrics = isExpanded ? EXPANDED : COMPACT;
-  const heightScale = isExpanded
-    ? expandedScale
-    : getHeightScale(COMPACT, listSize.height);
+  const expandedHeight =
+    listSize.height - (hasSelection ? TEXT_LINE_HEIGHT : 0);
+  const isExpanded =
+    getHeightScale('expanded', expandedHeight) >= MIN_BAR_SCALE;
+  const barLayout = isExpanded ? 'expanded' : 'compact';
   const scale = clamp(
-    Math.min(heightScale, listSize.width / BASE_BAR_WIDTH),
-    metrics.minScale,
+    Math.min(
+      getHeightScale(barLayout, isExpanded ? expandedHeight : listSize.height),
+      listSize.width / BASE_BAR_WIDTH,
+    ),
+    MIN_BAR_SCALE,
     MAX_BAR_SCALE,
   );
+  const { gap, maxHeight } = BAR_METRICS[barLayout];
   return {
-    barLayout: isExpanded ? 'expanded' : 'compact',
+    barLayout,
     scale,
-    gap: metrics.gap,
-    maxBarHeight: metrics.maxHeight * Math.max(1, scale),
+    gap,
+    maxBarHeight: maxHeight * Math.max(1, scale),
+    hasLegend:
+      getHeightScale('expanded', expandedHeight - TEXT_LINE_HEIGHT) >= scale &&
+      isExpanded,
   };
 }
