@@ -23,7 +23,7 @@ export class FileProgress {
           progress !== null &&
           consumedSeconds / progress >= MIN_DURATION_FOR_PROGRESS_SECONDS
         ) {
-          this.progressBar ??= startProgressBar(this.filePath, 1);
+          this.progressBar ??= startProgressBar(this.filePath, 1, progress);
           this.progressBar.update(progress);
         }
       }
@@ -32,11 +32,11 @@ export class FileProgress {
     }
   }
 
-  /** Erases the bar if stdout is about to write on the same terminal. The next update draws it again. */
+  /** Erases the bar if stdout is about to write on the same terminal. The next chunk starts a new bar. */
   clearLine(): void {
-    if (this.progressBar && process.stdout.isTTY && process.stderr.isTTY) {
-      process.stderr.clearLine(0);
-      process.stderr.cursorTo(0);
+    if (process.stdout.isTTY && process.stderr.isTTY) {
+      this.progressBar?.stop();
+      this.progressBar = null;
     }
   }
 }

@@ -47,8 +47,12 @@ export function runCommand(
   main().catch(error => reportError(commandName, error));
 }
 
-/** Starts a bar from 0 to `total` on stderr. Without a terminal, it prints a line every 2 s. */
-export function startProgressBar(label: string, total: number): SingleBar {
+/** Starts a bar on stderr. Without a terminal, it prints a line every 2 s. */
+export function startProgressBar(
+  label: string,
+  total: number,
+  initialValue = 0,
+): SingleBar {
   const progressBar = new SingleBar(
     {
       format: '{bar} {percentage}% {label}',
@@ -60,6 +64,6 @@ export function startProgressBar(label: string, total: number): SingleBar {
     },
     Presets.legacy,
   );
-  progressBar.start(total, 0, { label });
+  progressBar.start(total, initialValue, { label });
   return progressBar;
 }

@@ -46,7 +46,7 @@ function bundleEntry(): string {
         `--entry-file=${path.join(__dirname, 'entry.ts')}`,
         `--bundle-output=${bundlePath}`,
       ],
-      { cwd: PROJECT_DIRECTORY, stdio: 'pipe' },
+      { cwd: PROJECT_DIRECTORY, stdio: ['ignore', 'ignore', 'inherit'] },
     );
     return readFileSync(bundlePath, 'utf8');
   });
