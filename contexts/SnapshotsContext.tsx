@@ -3,6 +3,7 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useMemo,
   useSyncExternalStore,
 } from 'react';
 import type { ReactElement, ReactNode } from 'react';
@@ -89,9 +90,20 @@ export function useSnapshotsState(): SnapshotsState {
   return useSyncExternalStore(store.subscribe, store.getState);
 }
 
-/** Also finds a snapshot that is pending deletion, so that its screen stays filled while it closes. */
-export function useSnapshot(id: string): Snapshot | undefined {
-  return useSnapshotsState().snapshots.find(snapshot => snapshot.id === id);
+/**
+ * Returns the snapshot as it was when id was first passed. Its reading never
+ * changes, so a screen need not render again when its text is edited.
+ */
+export function useInitialSnapshot(id: string): Snapshot {
+  const store = useSnapshotStore();
+  const snapshot = useMemo(
+    () => store.getState().snapshots.find(candidate => candidate.id === id),
+    [store, id],
+  );
+  if (snapshot === undefined) {
+    throw new Error(`No snapshot has the id "${id}".`);
+  }
+  return snapshot;
 }
 
 /** The returned function keeps its identity, and shows the confirmation toast itself. */

@@ -6,7 +6,7 @@ import { Notice } from '../../components/Notice';
 import { ResponsiveColumns } from '../../components/ResponsiveColumns';
 import { StackScreen } from '../../components/StackScreen';
 import { MAX_TRACK_CENTS } from '../../components/tunerBar/trackScale';
-import { useSnapshot } from '../../contexts/SnapshotsContext';
+import { useInitialSnapshot } from '../../contexts/SnapshotsContext';
 import { formatSignedCents } from '../../formatters/formatCents';
 import { getSnapshotChord } from '../../formatters/formatSnapshot';
 import {
@@ -17,9 +17,6 @@ import type { ScreenProps } from '../../navigation';
 import { ComparedSnapshotCard } from './comparison/ComparedSnapshotCard';
 import { ComparisonSummary } from './comparison/ComparisonSummary';
 import { NoteComparisonRow } from './comparison/NoteComparisonRow';
-import { MissingSnapshotScreen } from './MissingSnapshotScreen';
-
-const TITLE = 'Compare';
 
 /** Used if every reading fits, so that a change of a few cents is visible. */
 const NARROW_RANGE_CENTS = 25;
@@ -32,14 +29,11 @@ export function SnapshotComparisonScreen({
   navigation,
   route,
 }: ScreenProps<'SnapshotComparison'>): ReactElement {
-  const first = useSnapshot(route.params.snapshotIds[0]);
-  const second = useSnapshot(route.params.snapshotIds[1]);
-  if (first === undefined || second === undefined) {
-    return <MissingSnapshotScreen title={TITLE} onBack={navigation.goBack} />;
-  }
+  const first = useInitialSnapshot(route.params.snapshotIds[0]);
+  const second = useInitialSnapshot(route.params.snapshotIds[1]);
   const comparison = compareSnapshots(first, second);
   return (
-    <StackScreen title={TITLE} onBack={navigation.goBack}>
+    <StackScreen title="Compare" onBack={navigation.goBack}>
       <FillingScrollView>
         <ResponsiveColumns
           gap="sm"

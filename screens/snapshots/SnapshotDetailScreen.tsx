@@ -5,15 +5,15 @@ import { Dialog } from '../../components/Dialog';
 import { OutlineButton } from '../../components/OutlineButton';
 import { ResponsiveColumns } from '../../components/ResponsiveColumns';
 import { StackScreen } from '../../components/StackScreen';
-import { useSnapshot, useSnapshotStore } from '../../contexts/SnapshotsContext';
+import {
+  useInitialSnapshot,
+  useSnapshotStore,
+} from '../../contexts/SnapshotsContext';
 import { MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from '../../domain/Snapshot';
 import type { ScreenProps } from '../../navigation';
 import { FormScrollView } from './detail/FormScrollView';
 import { SnapshotReading } from './detail/SnapshotReading';
 import { TextField } from './detail/TextField';
-import { MissingSnapshotScreen } from './MissingSnapshotScreen';
-
-const TITLE = 'Snapshot';
 
 export function SnapshotDetailScreen({
   navigation,
@@ -21,7 +21,7 @@ export function SnapshotDetailScreen({
 }: ScreenProps<'SnapshotDetail'>): ReactElement {
   const { snapshotId } = route.params;
   const store = useSnapshotStore();
-  const snapshot = useSnapshot(snapshotId);
+  const snapshot = useInitialSnapshot(snapshotId);
   const [isConfirming, setIsConfirming] = useState(false);
   const commitLabel = useCallback(
     (label: string) => store.editText(snapshotId, { label }),
@@ -31,10 +31,6 @@ export function SnapshotDetailScreen({
     (note: string) => store.editText(snapshotId, { note }),
     [store, snapshotId],
   );
-
-  if (snapshot === undefined) {
-    return <MissingSnapshotScreen title={TITLE} onBack={navigation.goBack} />;
-  }
 
   function requestConfirmation(): void {
     Keyboard.dismiss();
@@ -48,8 +44,9 @@ export function SnapshotDetailScreen({
   }
 
   return (
-    <StackScreen title={TITLE} onBack={navigation.goBack}>
-      <FormScrollView>
+    <StackScreen title="Snapshot" onBack={navigation.goBack}>
+      {/* Two quick taps in the list change snapshotId. The key then discards the first one's drafts. */}
+      <FormScrollView key={snapshotId}>
         <ResponsiveColumns
           gap="lg"
           first={<SnapshotReading snapshot={snapshot} />}

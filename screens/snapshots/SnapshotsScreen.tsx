@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { ContentColumn, FillingScrollView } from '../../components/layout';
@@ -7,6 +7,7 @@ import { OutlineButton } from '../../components/OutlineButton';
 import { StackScreen } from '../../components/StackScreen';
 import { StatusMessage } from '../../components/StatusMessage';
 import type { TextButtonProps } from '../../components/TextButton';
+import { hideToast } from '../../contexts/showToast';
 import {
   useSnapshotsState,
   useSnapshotStore,
@@ -37,6 +38,14 @@ export function SnapshotsScreen({
     const visibleSnapshots = listVisibleSnapshots(state);
     return isOldestFirst ? visibleSnapshots.reverse() : visibleSnapshots;
   }, [state, isOldestFirst]);
+
+  useEffect(() => {
+    // The launch toast about a storage problem would cover its notice. An Undo toast stays.
+    const { storageProblem, pendingDeletionIds } = store.getState();
+    if (storageProblem !== null && pendingDeletionIds.length === 0) {
+      hideToast();
+    }
+  }, [store]);
 
   // Going back ends the selection before it leaves the screen.
   usePreventRemove(selectedIds !== null, () => setSelectedIds(null));

@@ -2,15 +2,16 @@ import { screen } from '@testing-library/react-native';
 import type { Settings } from '../../../domain/Settings';
 import { dependencies, version } from '../../../package.json';
 import { renderApp } from '../../support/renderApp';
-import { pressButton } from '../snapshots/snapshotActions';
+import { pressButton } from '../../support/appQueries';
 
 /** Runs at installation and is not part of the app. */
 const INSTALLATION_DEPENDENCY = 'patch-package';
 
 async function openGuide(settings: Partial<Settings> = {}) {
-  await renderApp({ settings });
-  pressButton(/Settings/);
-  pressButton('Guide');
+  const app = await renderApp({ settings });
+  await pressButton(app, /Settings/);
+  await pressButton(app, 'Guide');
+  return app;
 }
 
 test('the table of targets follows the seventh setting', async () => {
@@ -32,9 +33,9 @@ test('shows the version of package.json', async () => {
 });
 
 test('the licences credit every dependency that ships', async () => {
-  await openGuide();
+  const app = await openGuide();
 
-  pressButton('Show licences');
+  await pressButton(app, 'Show licences');
 
   const uncreditedNames = Object.keys(dependencies).filter(
     name => !screen.queryByText(new RegExp(`(^|, )${name}(,|$)`)),

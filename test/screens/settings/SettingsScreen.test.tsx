@@ -2,11 +2,11 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import type { Settings } from '../../../domain/Settings';
 import { readStoredValue } from '../../services/persistence/launchStore';
 import { renderApp, type RenderedApp } from '../../support/renderApp';
-import { pressButton } from '../snapshots/snapshotActions';
+import { pressButton } from '../../support/appQueries';
 
 async function openSettings(settings: Partial<Settings> = {}) {
   const app = await renderApp({ settings });
-  pressButton(/Settings/);
+  await pressButton(app, /Settings/);
   return app;
 }
 
@@ -22,7 +22,7 @@ test.each([
 ])('"%s" changes 435 Hz to %i Hz', async (buttonName, expectedHz) => {
   const app = await openSettings({ referenceHz: 435 });
 
-  pressButton(buttonName);
+  await pressButton(app, buttonName);
 
   expect(screen.getByLabelText(`${expectedHz} hertz`)).toBeOnTheScreen();
   expect((await readStoredSettings(app)).referenceHz).toBe(expectedHz);

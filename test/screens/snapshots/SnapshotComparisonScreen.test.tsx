@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildSnapshot, buildSnapshots } from '../../fixtures/snapshots';
-import { renderApp } from '../../support/renderApp';
-import { getRows, openSnapshotList, pressButton } from './snapshotActions';
+import { renderApp, type RenderedApp } from '../../support/renderApp';
+import { getRows, pressButton } from '../../support/appQueries';
+import { openSnapshotList } from './snapshotActions';
 
-function selectRows(...rowIndices: number[]) {
-  pressButton('Compare');
+async function selectRows(app: RenderedApp, ...rowIndices: number[]) {
+  await pressButton(app, 'Compare');
   rowIndices.forEach(rowIndex => fireEvent.press(getRows()[rowIndex]));
 }
 
@@ -13,15 +14,15 @@ async function compareChords(
   afterNotation: string,
   afterReferenceHz = 442,
 ) {
-  await openSnapshotList([
+  const app = await openSnapshotList([
     buildSnapshot('after', afterNotation, {
       createdAt: '2026-02-01T10:00:00.000Z',
       referenceHz: afterReferenceHz,
     }),
     buildSnapshot('before', beforeNotation),
   ]);
-  selectRows(0, 1);
-  pressButton('Compare 2 snapshots');
+  await selectRows(app, 0, 1);
+  await pressButton(app, 'Compare 2 snapshots');
 }
 
 function listNoteLabels() {
@@ -34,13 +35,13 @@ test('a conductor saves the last chord, saves another and sees which note improv
   const app = await renderApp();
   await app.playChord('Bb3 D4 F4+2');
   await app.playSilence(1500);
-  pressButton(/^Save/);
+  await pressButton(app, /^Save/);
   await app.playChord('Bb3 D4-13.7 F4+2');
-  pressButton('Snapshot');
+  await pressButton(app, 'Snapshot');
 
-  pressButton('Snapshots');
-  selectRows(0, 1);
-  pressButton('Compare 2 snapshots');
+  await pressButton(app, 'Snapshots');
+  await selectRows(app, 0, 1);
+  await pressButton(app, 'Compare 2 snapshots');
 
   expect(listNoteLabels()).toEqual([
     expect.stringMatching(/^B flat 3, .*no change$/),
@@ -93,9 +94,9 @@ test('Compare needs two snapshots', async () => {
 });
 
 test('a third selection replaces the first', async () => {
-  await openSnapshotList(buildSnapshots(3));
+  const app = await openSnapshotList(buildSnapshots(3));
 
-  selectRows(0, 1, 2);
+  await selectRows(app, 0, 1, 2);
 
   expect(screen.getAllByRole('checkbox', { checked: true })).toEqual(
     getRows().slice(1),
@@ -103,10 +104,10 @@ test('a third selection replaces the first', async () => {
 });
 
 test('going back ends the selection and stays on the list', async () => {
-  await openSnapshotList(buildSnapshots(2));
-  selectRows(0);
+  const app = await openSnapshotList(buildSnapshots(2));
+  await selectRows(app, 0);
 
-  pressButton('Back');
+  await pressButton(app, 'Back');
 
   expect(screen.queryByRole('checkbox')).toBeNull();
   expect(getRows()).toHaveLength(2);

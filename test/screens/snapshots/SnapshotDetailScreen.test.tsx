@@ -3,7 +3,8 @@ import { COMMIT_INTERVAL_MS } from '../../../screens/snapshots/detail/useThrottl
 import { buildSnapshot } from '../../fixtures/snapshots';
 import { readStoredValue } from '../../services/persistence/launchStore';
 import type { RenderedApp } from '../../support/renderApp';
-import { getRows, openSnapshotDetail, pressButton } from './snapshotActions';
+import { getBars, getRows, pressButton } from '../../support/appQueries';
+import { openSnapshotDetail } from './snapshotActions';
 
 const SNAPSHOT = buildSnapshot('id', 'Bb3 D4 F4');
 
@@ -22,7 +23,7 @@ function readStoredSnapshot(app: RenderedApp) {
 }
 
 function listBarLabels() {
-  return screen.getAllByTestId('tuner-bar').map(bar => bar.props['aria-label']);
+  return getBars().map(bar => bar.props['aria-label']);
 }
 
 test('shows the frozen bars', async () => {
@@ -66,7 +67,7 @@ test.each([
 });
 
 test.each([
-  ['the screen is left', () => pressButton('Back')],
+  ['the screen is left', app => pressButton(app, 'Back')],
   ['the app is left', app => app.setAppState('background')],
   [
     'the field loses focus',
@@ -109,40 +110,40 @@ test('continuous typing writes once per interval', async () => {
 });
 
 test('the list shows the new label', async () => {
-  await openSnapshotDetail(SNAPSHOT);
+  const app = await openSnapshotDetail(SNAPSHOT);
   typeText('Label', 'Bar 32');
 
-  pressButton('Back');
+  await pressButton(app, 'Back');
 
   expect(getRows()[0]).toHaveTextContent(/Bar 32/);
 });
 
 test('a cancelled deletion keeps the snapshot', async () => {
   const app = await openSnapshotDetail(SNAPSHOT);
-  pressButton('Delete snapshot');
+  await pressButton(app, 'Delete snapshot');
 
-  pressButton('Cancel');
+  await pressButton(app, 'Cancel');
   await app.advanceTime(6000);
 
   expect(readStoredSnapshot(app)).toEqual(SNAPSHOT);
 });
 
 test('a confirmed deletion returns to the list without the snapshot', async () => {
-  await openSnapshotDetail(SNAPSHOT);
-  pressButton('Delete snapshot');
+  const app = await openSnapshotDetail(SNAPSHOT);
+  await pressButton(app, 'Delete snapshot');
 
-  pressButton('Delete');
+  await pressButton(app, 'Delete');
 
   expect(screen.getByText(/No snapshots yet/)).toBeOnTheScreen();
 });
 
 test('Undo restores the snapshot with the text typed just before', async () => {
-  await openSnapshotDetail(SNAPSHOT);
+  const app = await openSnapshotDetail(SNAPSHOT);
   typeText('Label', 'Bar 32');
-  pressButton('Delete snapshot');
-  pressButton('Delete');
+  await pressButton(app, 'Delete snapshot');
+  await pressButton(app, 'Delete');
 
-  pressButton('Undo');
+  await pressButton(app, 'Undo');
 
   expect(getRows()[0]).toHaveTextContent(/Bar 32/);
 });

@@ -6,12 +6,8 @@ import {
   readStoredValue,
 } from '../../services/persistence/launchStore';
 import { renderApp } from '../../support/renderApp';
-import {
-  deleteRow,
-  getRows,
-  openSnapshotList,
-  pressButton,
-} from './snapshotActions';
+import { getRows, pressButton } from '../../support/appQueries';
+import { deleteRow, openSnapshotList } from './snapshotActions';
 
 const EMPTY_TEXT = 'No snapshots yet — tap Snapshot while holding a chord.';
 
@@ -64,11 +60,11 @@ describe('deleting', () => {
   });
 
   test('Undo restores every pending row in position', async () => {
-    await openSnapshotList(buildSnapshots(3));
+    const app = await openSnapshotList(buildSnapshots(3));
     deleteRow(2);
     deleteRow(0);
 
-    pressButton('Undo');
+    await pressButton(app, 'Undo');
 
     expect(listRowLabels()).toEqual(['s0', 's1', 's2']);
   });
@@ -87,8 +83,8 @@ describe('deleting', () => {
     deleteRow(0);
     await app.advanceTime(4000);
 
-    await app.restartApp();
-    pressButton('Snapshots');
+    const restartedApp = await app.restartApp();
+    await pressButton(restartedApp, 'Snapshots');
 
     expect(listRowLabels()).toEqual(['s0', 's1']);
   });
@@ -102,16 +98,16 @@ describe('with 500 snapshots', () => {
   });
 
   test('the oldest can be listed first', async () => {
-    await openSnapshotList(buildSnapshots(500));
+    const app = await openSnapshotList(buildSnapshots(500));
 
-    pressButton('Show oldest first');
+    await pressButton(app, 'Show oldest first');
 
     expect(listRowLabels()[0]).toBe('s499');
   });
 
   test('a deletion makes room', async () => {
-    await openSnapshotList(buildSnapshots(500));
-    pressButton('Show oldest first');
+    const app = await openSnapshotList(buildSnapshots(500));
+    await pressButton(app, 'Show oldest first');
 
     deleteRow(0);
 
@@ -133,10 +129,16 @@ describe('storage problems', () => {
     expect(listRowLabels()).toEqual(['s0', 's1']);
   });
 
-  test('OK dismisses the notice', async () => {
+  test('opening the list hides the launch toast', async () => {
     await openSnapshotList([null]);
 
-    pressButton('OK');
+    expect(screen.queryByText(/Open Snapshots for details/)).toBeNull();
+  });
+
+  test('OK dismisses the notice', async () => {
+    const app = await openSnapshotList([null]);
+
+    await pressButton(app, 'OK');
 
     expect(screen.queryByText(/Their data is damaged/)).toBeNull();
   });
@@ -165,8 +167,7 @@ describe('storage problems', () => {
     const { app, readSpy } = await openUnreadableList();
     readSpy.mockRestore();
 
-    pressButton('Try again');
-    await app.waitUntilIdle();
+    await pressButton(app, 'Try again');
 
     expect(listRowLabels()).toEqual(['s0', 's1']);
   });
@@ -175,15 +176,14 @@ describe('storage problems', () => {
     const app = await renderApp();
     await app.playChord('A4');
     app.storage.isWriteFailing = true;
-    pressButton('Snapshot');
-    await app.waitUntilIdle();
+    await pressButton(app, 'Snapshot');
     return app;
   }
 
   test('a failed save shows a toast and stays in the list', async () => {
-    await failSave();
+    const app = await failSave();
 
-    pressButton('Snapshots');
+    await pressButton(app, 'Snapshots');
 
     expect(screen.getByText(/Couldn’t save your snapshots/)).toBeOnTheScreen();
     expect(getRows()).toHaveLength(1);
@@ -211,9 +211,9 @@ describe('snapshots saved earlier', () => {
   });
 
   test('open with only the required fields', async () => {
-    await renderApp({ storage: createStorage(requiredFields) });
+    const app = await renderApp({ storage: createStorage(requiredFields) });
 
-    pressButton('Snapshots');
+    await pressButton(app, 'Snapshots');
 
     expect(getRows()[0]).toHaveTextContent(/B♭ Major.*Chorale.*\+14¢/);
   });

@@ -1,15 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent } from '@testing-library/react-native';
 import type { Snapshot } from '../../../domain/Snapshot';
 import { createStorage } from '../../services/persistence/launchStore';
+import { getRows, pressButton } from '../../support/appQueries';
 import { renderApp, type RenderAppOptions } from '../../support/renderApp';
-
-export function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-export function getRows() {
-  return screen.queryAllByTestId('snapshot-row');
-}
 
 /** Deletes as a screen reader does. Swiping needs layout, so the browser tests cover it. */
 export function deleteRow(rowIndex: number) {
@@ -26,7 +19,7 @@ export async function openSnapshotList(
     storage: createStorage({ snapshots }),
     ...options,
   });
-  pressButton('Snapshots');
+  await pressButton(app, 'Snapshots');
   return app;
 }
 
