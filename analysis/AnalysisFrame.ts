@@ -2,6 +2,7 @@ import type { Sensitivity } from '../domain/Settings';
 import { SAMPLE_RATE_HZ } from './modelGeometry';
 
 export const FRAME_INTERVAL_MS = 50;
+export const DETECTOR_HOP_MS = 250;
 export const FFT_SIZE = 4096;
 export const BIN_WIDTH_HZ = SAMPLE_RATE_HZ / FFT_SIZE;
 

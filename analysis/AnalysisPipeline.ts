@@ -1,86 +1,133 @@
 import {
+  DETECTOR_HOP_MS,
   FFT_SIZE,
   FRAME_INTERVAL_MS,
   type AnalysisFrame,
   type AnalysisOptions,
+  type TrackedNote,
 } from './AnalysisFrame';
-import { measureInputLevel } from './inputLevel';
 import {
-  LOWEST_MIDI,
-  OUTPUT_FRAME_COUNT,
-  PITCH_COUNT,
-  WINDOW_SAMPLE_COUNT,
-  type NoteActivations,
-} from './modelGeometry';
+  ConfidenceEstimator,
+  scoreCandidate,
+  type CandidateScorer,
+  type Detection,
+} from './confidence/ConfidenceEstimator';
+import { summarizeActivations } from './confidence/summarizeActivations';
+import { DetectorWindow } from './DetectorWindow';
+import { HumFilter } from './HumFilter';
+import { measureInputLevel } from './inputLevel';
+import type { NoteActivations } from './modelGeometry';
+import { NoteChangeCounter } from './NoteChangeCounter';
 import { NoteTracker } from './NoteTracker';
 import { PowerSpectrum } from './PowerSpectrum';
-import { Resampler } from './Resampler';
+import { selectShownNotes } from './selectShownNotes';
 import { SlidingWindow } from './SlidingWindow';
 import { findSpectralPeaks, type SpectralPeak } from './spectralPeaks';
 
+/** Unprocessed input puts a soft singer near -70 dBFS. This is the only absolute level in the analysis. */
+const GATE_LEVEL_DB = -85;
+
+/** Noise almost never has a peak this far over its floor, so the detector is not run on it. */
+const MIN_TONAL_PROMINENCE_DB = 16;
+
+/** Keeps the clipping hint on screen long enough to read. */
+const CLIPPING_HOLD_MS = 500;
+
+/** A window starts one frame before each hop, so that its result is in the hop's own frame. */
+const DETECTION_PHASE_MS = DETECTOR_HOP_MS - FRAME_INTERVAL_MS;
+
+/** Turns frames of audio and the detector's results into notes. It counts time in frames and has no timers. */
 export class AnalysisPipeline {
   private readonly fftWindow = new SlidingWindow(FFT_SIZE);
-  private readonly modelWindow = new SlidingWindow(WINDOW_SAMPLE_COUNT);
+  private readonly detectorWindow = new DetectorWindow();
   private readonly spectrum = new PowerSpectrum();
+  private readonly humFilter = new HumFilter();
+  private readonly estimator: ConfidenceEstimator;
   private readonly tracker = new NoteTracker();
-  private resampler: Resampler;
-  private frameCount = 0;
-  private isTonal = false;
+  private readonly changeCounter = new NoteChangeCounter();
+  private timeMs = 0;
+  private clippingUntilMs = 0;
+  private hasTone = false;
+  private shownNotes: TrackedNote[] = [];
 
-  constructor(private options: AnalysisOptions) {
-    this.resampler = new Resampler(440 / options.referenceHz, 2);
+  constructor(
+    public options: AnalysisOptions,
+    scorer: CandidateScorer = scoreCandidate,
+  ) {
+    this.estimator = new ConfidenceEstimator(scorer);
   }
 
-  setOptions(options: AnalysisOptions): void {
-    this.options = options;
-    this.resampler = new Resampler(440 / options.referenceHz, 2);
-  }
-
+  /** @param samples FRAME_INTERVAL_MS of audio at SAMPLE_RATE_HZ. */
   analyzeFrame(samples: Float32Array): AnalysisFrame {
-    this.frameCount++;
+    const { referenceHz } = this.options;
+    this.timeMs += FRAME_INTERVAL_MS;
     this.fftWindow.append(samples);
-    this.modelWindow.append(this.resampler.resample(samples));
+    this.detectorWindow.append(samples, referenceHz);
+
     const { levelDb, isClipped } = measureInputLevel(samples);
-    const powerSpectrum = this.spectrum.computePowers(this.fftWindow.samples);
-    const peaks: SpectralPeak[] =
-      levelDb > -85 ? findSpectralPeaks(powerSpectrum) : [];
-    this.isTonal = peaks.some(peak => peak.prominenceDb > 18);
-    if (this.frameCount % 5 === 4 && !this.isTonal) {
-      this.tracker.applyConfidences(new Map(), this.options);
+    if (isClipped) {
+      this.clippingUntilMs = this.timeMs + CLIPPING_HOLD_MS;
     }
-    const notes = this.tracker.measureNotes(peaks, this.options.referenceHz);
+    const powerSpectrum = this.spectrum.computePowers(this.fftWindow.samples);
+    const peaks = this.humFilter.filterPeaks(
+      levelDb > GATE_LEVEL_DB ? findSpectralPeaks(powerSpectrum) : [],
+    );
+    const notes = this.trackNotes(peaks);
+    this.shownNotes = selectShownNotes(notes, this.shownNotes);
+
     return {
-      timestampMs: this.frameCount * FRAME_INTERVAL_MS,
-      referenceHz: this.options.referenceHz,
-      notes: notes.slice(0, 6),
+      timestampMs: this.timeMs,
+      referenceHz,
+      notes: this.shownNotes,
       activeMidis: notes.map(note => note.midi),
-      isUnstable: this.tracker.isUnstable(),
-      isClipping: isClipped,
+      isUnstable:
+        this.tracker.hasUnstableNote() ||
+        this.changeCounter.isUnstable(this.timeMs),
+      isClipping: this.timeMs < this.clippingUntilMs,
       levelDb,
       powerSpectrum,
     };
   }
 
+  /** Whether the detector should run after the latest frame. */
   isDetectionDue(): boolean {
-    return this.frameCount % 5 === 4 && this.isTonal;
+    return this.isWindowComplete() && this.hasTone;
   }
 
   copyDetectorWindow(): Float32Array {
-    return this.modelWindow.samples.slice();
+    return this.detectorWindow.copySamples();
   }
 
-  applyActivations({ notes }: NoteActivations): void {
-    const confidences = new Map<number, number>();
-    for (let pitchIndex = 0; pitchIndex < PITCH_COUNT; pitchIndex++) {
-      let sum = 0;
-      for (let frameIndex = 0; frameIndex < OUTPUT_FRAME_COUNT; frameIndex++) {
-        sum += notes[frameIndex * PITCH_COUNT + pitchIndex];
-      }
-      confidences.set(
-        LOWEST_MIDI + pitchIndex,
-        Math.min(1, (1.7 * sum) / OUTPUT_FRAME_COUNT),
-      );
+  applyActivations(activations: NoteActivations): void {
+    const summary = summarizeActivations(activations);
+    this.applyDetections(
+      this.estimator.addWindow(summary, this.options.referenceHz),
+    );
+  }
+
+  private isWindowComplete(): boolean {
+    return this.timeMs % DETECTOR_HOP_MS === DETECTION_PHASE_MS;
+  }
+
+  private trackNotes(peaks: readonly SpectralPeak[]): TrackedNote[] {
+    this.estimator.addFrame(peaks);
+    this.hasTone = peaks.some(
+      peak => peak.prominenceDb >= MIN_TONAL_PROMINENCE_DB,
+    );
+    if (this.isWindowComplete() && !this.hasTone) {
+      this.estimator.clearWindows();
+      this.applyDetections([]);
     }
-    this.tracker.applyConfidences(confidences, this.options);
+    return this.tracker.measureNotes(peaks, this.options.referenceHz);
+  }
+
+  private applyDetections(detections: readonly Detection[]): void {
+    const hasChanged = this.tracker.applyDetections(
+      detections,
+      this.options.sensitivity,
+    );
+    if (hasChanged) {
+      this.changeCounter.addChange(this.timeMs);
+    }
   }
 }

@@ -1,5 +1,6 @@
 import type { AnalysisFrame, AnalysisOptions } from '../analysis/AnalysisFrame';
 import { AnalysisPipeline } from '../analysis/AnalysisPipeline';
+import type { CandidateScorer } from '../analysis/confidence/ConfidenceEstimator';
 import { FrameSplitter } from '../analysis/FrameSplitter';
 import { DEFAULT_SETTINGS } from '../domain/Settings';
 import type { DetectorStatus, NoteDetector } from './NoteDetector';
@@ -15,17 +16,20 @@ const MAX_CONSECUTIVE_FAILURE_COUNT = 4;
 
 /** Feeds audio to the analysis pipeline, and runs the detector on one window at a time. */
 export class TunerController {
-  private options: AnalysisOptions = DEFAULT_SETTINGS;
-  private pipeline = new AnalysisPipeline(this.options);
+  private pipeline: AnalysisPipeline;
   private splitter = this.createSplitter();
   private detectorStatus: DetectorStatus = 'loading';
   private pendingDetection: Promise<void> | null = null;
   private consecutiveFailureCount = 0;
 
+  /** @param scorer Replaces the calibrated network, for calibration and cross-validation. */
   constructor(
     private readonly detector: NoteDetector,
     private readonly listener: TunerListener,
-  ) {}
+    private readonly scorer?: CandidateScorer,
+  ) {
+    this.pipeline = new AnalysisPipeline(DEFAULT_SETTINGS, scorer);
+  }
 
   /** Never rejects: a failure is reported as the status `unavailable`. */
   async loadDetector(): Promise<void> {
@@ -39,8 +43,7 @@ export class TunerController {
   }
 
   setOptions(options: AnalysisOptions): void {
-    this.options = options;
-    this.pipeline.setOptions(options);
+    this.pipeline.options = options;
   }
 
   processSamples(samples: Float32Array, sampleRateHz: number): void {
@@ -49,7 +52,7 @@ export class TunerController {
 
   /** Discards all buffered audio, and the result of any detector call in flight. */
   reset(): void {
-    this.pipeline = new AnalysisPipeline(this.options);
+    this.pipeline = new AnalysisPipeline(this.pipeline.options, this.scorer);
     this.splitter = this.createSplitter();
   }
 
