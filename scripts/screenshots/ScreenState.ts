@@ -11,6 +11,6 @@ export interface ScreenState {
   prepare?(preview: PreviewPage): Promise<void>;
   /** Text that shows that the state was reached. It is scrolled into view. */
   expectedText: string | RegExp;
-  /** True if the state ends on a timer, so that each picture needs its own launch. */
+  /** True if a timer ends the state. Such timers are then disabled. */
   isTransient?: boolean;
 }

@@ -19,7 +19,16 @@ export interface CaptureContext {
 }
 
 /** Covers the layout passes after a resize, and the toast's and needle's animations. */
-const SETTLING_TIME_MS = 500;
+const SETTLING_TIME_MS = 300;
+/** Resolves once the page has drawn a frame and has no work left, however slow the machine is. */
+const WAIT_FOR_LAYOUT_SCRIPT =
+  'new Promise(resolve => requestAnimationFrame(() => requestIdleCallback(resolve)))';
+/** Toasts and Undo end on timers of at least a second, and nothing that draws uses one. */
+const DISABLE_LONG_TIMERS_SCRIPT = `{
+  const startTimer = setTimeout;
+  setTimeout = (callback, delayMs, ...values) =>
+    delayMs >= 1000 ? 0 : startTimer(callback, delayMs, ...values);
+}`;
 const EXPECTED_TEXT_TIMEOUT_MS = 15_000;
 
 /** Saves one picture of the state for each variant. */
@@ -37,11 +46,16 @@ export async function captureState(
   });
   const { page } = preview;
   try {
+    if (state.isTransient) {
+      await page.evaluate(DISABLE_LONG_TIMERS_SCRIPT);
+    }
     await state.prepare?.(preview);
     for (const { sizeName, themeName } of variants) {
       await page.emulateMedia({ colorScheme: themeName });
       await preview.setWindowSize(sizeName);
+      await page.evaluate(WAIT_FOR_LAYOUT_SCRIPT);
       await page.waitForTimeout(SETTLING_TIME_MS);
+      await page.evaluate(WAIT_FOR_LAYOUT_SCRIPT);
       await preview
         .getText(state.expectedText)
         .scrollIntoViewIfNeeded({ timeout: EXPECTED_TEXT_TIMEOUT_MS });

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { launchChromium } from '../../dev/browser/launchChromium';
@@ -28,8 +29,7 @@ const STATES = [
   ...SETTINGS_STATES,
   ...SNAPSHOT_STATES,
 ];
-/** One page waits for its layout to settle while the other works. */
-const PAGE_COUNT = 2;
+const PAGE_COUNT = Math.min(availableParallelism(), 4);
 
 /** Returns the names that contain one of the filters, or every name if there is no filter. */
 function filterNames<Name extends string>(
@@ -54,13 +54,8 @@ async function captureAndReport(
   variants: Variant[],
   context: CaptureContext,
 ): Promise<void> {
-  const launches = state.isTransient
-    ? variants.map(variant => [variant])
-    : [variants];
   try {
-    for (const launchVariants of launches) {
-      await captureState(state, launchVariants, context);
-    }
+    await captureState(state, variants, context);
     console.log(state.name);
   } catch (error) {
     console.error(`${state.name} failed: ${(error as Error).message}`);

@@ -77,7 +77,7 @@ export const REHEARSAL_STATES: ScreenState[] = [
   {
     name: 'rehearsal-german-names',
     options: { settings: { noteNaming: 'german' } },
-    prepare: preview => preview.playInput('harmonic:Db4+2 F4-25 Ab4+8'),
+    prepare: preview => preview.playInput('harmonic:Db3+2 F3-25 Ab3+8'),
     expectedText: 'Des-Dur',
   },
   {

@@ -77,7 +77,7 @@ export const TUNER_STATES: ScreenState[] = [
   },
   {
     name: 'tuner-incomplete-chord',
-    prepare: preview => preview.playInput('harmonic:D4 A4-42'),
+    prepare: preview => preview.playInput('harmonic:D4 A4-22'),
     expectedText: 'no 3rd',
   },
   {
