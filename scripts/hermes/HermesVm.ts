@@ -45,6 +45,7 @@ function bundleEntry(): string {
         '--max-workers=1',
         `--entry-file=${path.join(__dirname, 'entry.ts')}`,
         `--bundle-output=${bundlePath}`,
+        `--assets-dest=${outputDirectory}`,
       ],
       { cwd: PROJECT_DIRECTORY, stdio: ['ignore', 'ignore', 'inherit'] },
     );
