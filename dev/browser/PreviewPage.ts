@@ -25,6 +25,12 @@ export interface PreviewPageOptions {
 const TIMEOUT_MS = 90_000;
 /** Long enough to fill the model's 2 s window and for the reading to settle. */
 const DEFAULT_PLAY_DURATION_MS = 2500;
+/** Toasts and Undo end on timers of at least a second, and nothing that draws uses one. */
+const DISABLE_LONG_TIMERS_SCRIPT = `{
+  const startTimer = setTimeout;
+  setTimeout = (callback, delayMs, ...values) =>
+    delayMs >= 1000 ? 0 : startTimer(callback, delayMs, ...values);
+}`;
 
 /** The frameless preview in a touch-screen browser context of its own. */
 export class PreviewPage {
@@ -148,6 +154,11 @@ export class PreviewPage {
       input => preview.playInput(input.inputId, input.durationMs),
       { inputId, durationMs },
     );
+  }
+
+  /** Keeps toasts on screen and deletions undoable until the next restart. */
+  async disableLongTimers(): Promise<void> {
+    await this.page.evaluate(DISABLE_LONG_TIMERS_SCRIPT);
   }
 
   activateFault(fault: Fault): Promise<void> {

@@ -23,12 +23,6 @@ const SETTLING_TIME_MS = 300;
 /** Resolves once the page has drawn a frame and has no work left, however slow the machine is. */
 const WAIT_FOR_LAYOUT_SCRIPT =
   'new Promise(resolve => requestAnimationFrame(() => requestIdleCallback(resolve)))';
-/** Toasts and Undo end on timers of at least a second, and nothing that draws uses one. */
-const DISABLE_LONG_TIMERS_SCRIPT = `{
-  const startTimer = setTimeout;
-  setTimeout = (callback, delayMs, ...values) =>
-    delayMs >= 1000 ? 0 : startTimer(callback, delayMs, ...values);
-}`;
 const EXPECTED_TEXT_TIMEOUT_MS = 15_000;
 
 /** Saves one picture of the state for each variant. */
@@ -47,7 +41,7 @@ export async function captureState(
   const { page } = preview;
   try {
     if (state.isTransient) {
-      await page.evaluate(DISABLE_LONG_TIMERS_SCRIPT);
+      await preview.disableLongTimers();
     }
     await state.prepare?.(preview);
     for (const { sizeName, themeName } of variants) {

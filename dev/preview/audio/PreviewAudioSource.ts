@@ -14,7 +14,14 @@ export class PreviewAudioSource extends FakeAudioSource {
   override async start(): Promise<void> {
     this.isStartFailing = isFaultActive('microphoneStart');
     await super.start();
-    await this.openInput();
+    try {
+      await this.openInput();
+    } catch (error) {
+      // The app shows only that the microphone failed, not why.
+      console.error('The selected input did not open:', error);
+      await this.stop();
+      throw error;
+    }
   }
 
   override async stop(): Promise<void> {

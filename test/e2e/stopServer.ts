@@ -1,0 +1,3 @@
+export default async function stopServer() {
+  await Reflect.get(globalThis, 'previewServer').close();
+}
