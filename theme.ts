@@ -1,8 +1,7 @@
 const darkColors = {
   background: '#000000',
   surface: '#17191A',
-  /** Toasts, which are drawn over surfaces. */
-  raisedSurface: '#2A2E30',
+  toast: '#2A2E30',
   outline: '#33383A',
   text: '#FFFFFF',
   secondaryText: '#A8ADAF',
@@ -26,7 +25,7 @@ export type ColorName = keyof typeof darkColors;
 const lightColors: Record<ColorName, string> = {
   background: '#FFFFFF',
   surface: '#F0F3F3',
-  raisedSurface: '#E2EAEA',
+  toast: darkColors.toast,
   outline: '#C9D0D1',
   text: '#0B0C0D',
   secondaryText: '#545C5E',

@@ -63,7 +63,7 @@ export function OutlineButton({
           $variant={isStacked ? 'footnote' : 'button'}
           $color={colors.content}
           $isCentered
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={isStacked ? 1.15 : 1.3}
         >
           {label}
         </ButtonLabel>

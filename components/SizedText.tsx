@@ -17,9 +17,9 @@ interface SizedTextProps {
  * Text at a computed size that already includes the system font scale. Negative
  * margins trim the font's leading, since a smaller line height clips on iOS.
  */
-export const SizedText = styled.Text.attrs<SizedTextProps>({
+export const SizedText = styled.Text.attrs({
   allowFontScaling: false,
-})(
+})<SizedTextProps>(
   ({ theme, $size, $weight, $color }) => `
     font-family: '${theme.fonts[$weight]}';
     font-size: ${$size}px;

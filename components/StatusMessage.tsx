@@ -49,7 +49,7 @@ const MessageFrame = styled(Column)`
   align-self: center;
   align-items: center;
   justify-content: center;
-  padding: ${({ theme }) => theme.spacing.sm}px;
+  padding: ${({ theme: { spacing } }) => `${spacing.sm}px ${spacing.lg}px`};
 `;
 
 const ActionColumn = styled(Column)`

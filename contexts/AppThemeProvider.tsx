@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 import { darkTheme, lightTheme } from '../theme';
 import { useSettings } from './SettingsContext';
 
-/** Applies the appearance setting to the components and the status bar. */
+/** Applies the appearance setting. */
 export function AppThemeProvider({
   children,
 }: {
@@ -14,10 +14,5 @@ export function AppThemeProvider({
   const systemScheme = useColorScheme();
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const theme = scheme === 'light' ? lightTheme : darkTheme;
-  return (
-    <ThemeProvider theme={theme}>
-      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-      {children}
-    </ThemeProvider>
-  );
+  return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
 }

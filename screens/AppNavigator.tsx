@@ -36,7 +36,10 @@ export function AppNavigator(): ReactElement {
     <NavigationContainer theme={navigationTheme}>
       <Stack.Navigator
         initialRouteName={micPermission === 'unknown' ? 'Permission' : 'Tuner'}
-        screenOptions={{ headerShown: false }}
+        screenOptions={{
+          headerShown: false,
+          statusBarStyle: isDark ? 'light' : 'dark',
+        }}
       >
         <Stack.Screen name="Permission" component={PermissionScreen} />
         <Stack.Screen name="Tuner" component={TunerScreen} />

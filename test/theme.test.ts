@@ -32,7 +32,6 @@ describe.each([
   test.each<[ColorName, ColorName[]]>([
     ['background', TEXT_COLORS],
     ['surface', TEXT_COLORS],
-    ['raisedSurface', ['text', 'accent']],
     ['accent', ['onAccent']],
     ['red', ['onAccent']],
   ])('has a text contrast of at least 4.5 on %s', (background, textColors) => {
@@ -43,3 +42,14 @@ describe.each([
     expect(lowContrastColors).toEqual([]);
   });
 });
+
+test.each(['text', 'accent'] as const)(
+  'a toast has a contrast of at least 4.5 with %s',
+  color => {
+    const { colors } = darkTheme;
+
+    expect(
+      getContrastRatio(colors[color], colors.toast),
+    ).toBeGreaterThanOrEqual(4.5);
+  },
+);

@@ -22,9 +22,9 @@ export function BarCents({ values, size }: BarCentsProps): ReactElement {
         size={size}
       />
       {isFromEqual && (
-        <SizedText $size={LABEL_SIZE} $weight="regular" $color="secondaryText">
+        <LabelText $size={LABEL_SIZE} $weight="regular" $color="secondaryText">
           from equal
-        </SizedText>
+        </LabelText>
       )}
     </CentsColumn>
   );
@@ -32,4 +32,9 @@ export function BarCents({ values, size }: BarCentsProps): ReactElement {
 
 const CentsColumn = styled.View`
   align-items: flex-end;
+`;
+
+const LabelText = styled(SizedText)`
+  margin-top: -2px;
+  margin-bottom: -3px;
 `;

@@ -8,7 +8,7 @@ import { BarNoteName } from './BarNoteName';
 import type { TunerBarValues } from './getTunerBarValues';
 import { TunerTrack } from './TunerTrack';
 
-const TEXT_SIZE = 22;
+export const COMPACT_TEXT_SIZE = 22;
 const TRACK_HEIGHT = 28;
 const ROLE_SIZE = 13;
 
@@ -48,7 +48,7 @@ export function CompactBarContent({
           concertName={values.concertName}
           octave={values.octave}
           writtenName={values.writtenName}
-          size={TEXT_SIZE * textScale}
+          size={COMPACT_TEXT_SIZE * textScale}
         />
       </NameColumn>
       <RightAlignedColumn $width={ROLE_WIDTH * textScale}>
@@ -60,16 +60,16 @@ export function CompactBarContent({
           {values.roleName}
         </SizedText>
       </RightAlignedColumn>
-      <FlexColumn>
+      <TrackColumn>
         <TunerTrack
           targetCents={values.targetCents}
           centsFromEqual={values.centsFromEqual}
           offTargetCents={values.offTargetCents}
           height={Math.round(TRACK_HEIGHT * scale)}
         />
-      </FlexColumn>
+      </TrackColumn>
       <RightAlignedColumn $width={CENTS_WIDTH * textScale}>
-        <BarCents values={values} size={TEXT_SIZE * textScale} />
+        <BarCents values={values} size={COMPACT_TEXT_SIZE * textScale} />
       </RightAlignedColumn>
     </Row>
   );
@@ -81,4 +81,8 @@ const NameColumn = styled.View<{ $width: number }>`
 
 const RightAlignedColumn = styled(NameColumn)`
   align-items: flex-end;
+`;
+
+const TrackColumn = styled(FlexColumn)`
+  margin-left: ${({ theme }) => theme.spacing.xs}px;
 `;

@@ -9,13 +9,34 @@ import { BarNoteName } from './BarNoteName';
 import type { TunerBarValues } from './getTunerBarValues';
 import { TunerTrack } from './TunerTrack';
 
-const TEXT_SIZE = 40;
+export const EXPANDED_TEXT_SIZE = 40;
 const TRACK_HEIGHT = 40;
 const ROLE_SIZE = 15;
+const ROLE_BADGE_SIZE = 28;
+
+/** The role is small already, so it shrinks less than the name. */
+const MIN_ROLE_SCALE = 0.85;
+
+/** Long names and a concert name each need the width that the line gives up at this ratio. */
+const CROWDED_LINE_RATIO = 0.9;
+
+/** The longest line fits a 360 dp phone at this scale. */
+const MIN_CROWDED_SCALE = 0.75;
 
 interface ExpandedBarContentProps {
   values: TunerBarValues;
   scale: number;
+}
+
+function getTextScale(
+  { hasLongNames, writtenName }: TunerBarValues,
+  scale: number,
+): number {
+  const crowdedScale =
+    scale *
+    (hasLongNames ? CROWDED_LINE_RATIO : 1) *
+    (writtenName === null ? 1 : CROWDED_LINE_RATIO);
+  return Math.min(scale, Math.max(MIN_CROWDED_SCALE, crowdedScale));
 }
 
 /** Name, role, target and cents on one line, above a full-width track. */
@@ -24,6 +45,8 @@ export function ExpandedBarContent({
   scale,
 }: ExpandedBarContentProps): ReactElement {
   const { concertName, octave, writtenName, roleName, targetCents } = values;
+  const textScale = getTextScale(values, scale);
+  const roleScale = Math.max(MIN_ROLE_SCALE, textScale);
   return (
     <ContentFrame>
       <Row $gap="sm">
@@ -31,10 +54,13 @@ export function ExpandedBarContent({
           concertName={concertName}
           octave={octave}
           writtenName={writtenName}
-          size={TEXT_SIZE * scale}
+          size={EXPANDED_TEXT_SIZE * textScale}
         />
-        <RoleBadge $isRoot={roleName === 'R'} $size={28 * scale}>
-          <SizedText $size={ROLE_SIZE * scale} $weight="bold" $color="text">
+        <RoleBadge
+          $isRoot={roleName === 'R'}
+          $size={ROLE_BADGE_SIZE * roleScale}
+        >
+          <SizedText $size={ROLE_SIZE * roleScale} $weight="bold" $color="text">
             {roleName}
           </SizedText>
         </RoleBadge>
@@ -45,7 +71,7 @@ export function ExpandedBarContent({
         >
           target {formatSignedCents(targetCents)}
         </TargetLabel>
-        <BarCents values={values} size={TEXT_SIZE * scale} />
+        <BarCents values={values} size={EXPANDED_TEXT_SIZE * textScale} />
       </Row>
       <TunerTrack
         targetCents={targetCents}

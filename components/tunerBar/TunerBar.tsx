@@ -85,7 +85,7 @@ interface FrameProps {
 const frameStyle = css<FrameProps>(
   ({ theme, $layout, $isSelected }) => `
     justify-content: center;
-    padding: ${$layout === 'expanded' ? '4px 12px' : '1px 8px'};
+    padding: ${$layout === 'expanded' ? '4px 12px' : '0px 8px'};
     border-width: ${theme.outlineWidth}px;
     border-radius: ${theme.radii.medium}px;
     border-color: ${$isSelected ? theme.colors.accent : 'transparent'};

@@ -29,7 +29,9 @@ export function BlockedMessage(): ReactElement {
       icon="microphone-off"
       iconColor="amber"
       title="Microphone access is off"
-      description="PureThird needs it to hear you play. Sound never leaves this device."
+      description={
+        'PureThird needs it to hear you.\nSound stays on this device.'
+      }
     >
       <OutlineButton
         label="Open system settings"

@@ -10,7 +10,7 @@ import { useReadingSelector } from '../../contexts/useReadingSelector';
 import { selectGroupText } from './selectGroupText';
 import type { BarListLayout } from './tunerLayout';
 
-const UNSTABLE_OPACITY = 0.45;
+const UNSTABLE_OPACITY = 0.55;
 
 interface BarListProps {
   midis: number[];

@@ -4,9 +4,7 @@ import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 import { SizedText } from '../../components/SizedText';
 import { getTuningColor } from '../../components/tunerBar/getTuningColor';
-import { MAX_TRACK_CENTS } from '../../components/tunerBar/trackScale';
 import { useReadingSelector } from '../../contexts/useReadingSelector';
-import { formatSignedCents } from '../../formatters/formatCents';
 import { formatSpokenCents } from '../../formatters/formatSpokenText';
 import { IN_TUNE_TOLERANCE_CENTS } from '../../music/tolerance';
 import {
@@ -20,9 +18,9 @@ export function PitchHistoryPlot({ height }: { height: number }): ReactElement {
     <PlotRow>
       <PlotLines height={height} />
       <AxisColumn aria-hidden>
-        <AxisLabel>{formatSignedCents(MAX_TRACK_CENTS)}</AxisLabel>
+        <AxisLabel>sharp</AxisLabel>
         <AxisLabel>±{IN_TUNE_TOLERANCE_CENTS}¢</AxisLabel>
-        <AxisLabel>{formatSignedCents(-MAX_TRACK_CENTS)}</AxisLabel>
+        <AxisLabel>flat</AxisLabel>
       </AxisColumn>
     </PlotRow>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { FillingScrollView, FlexColumn } from '../../components/layout';
+import type { Size } from '../../components/windowLayout';
 import { useListeningState } from '../../contexts/ListeningContext';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useReadingSelector } from '../../contexts/useReadingSelector';
@@ -10,14 +11,13 @@ import { LastChordCard } from './LastChordCard';
 import { SelectedNotePanel } from './SelectedNotePanel';
 import { SpectrumPanel } from './SpectrumPanel';
 import { getBarListLayout } from './tunerLayout';
-import type { Size } from './tunerLayout';
 import { TunerMessage } from './TunerMessage';
 
 /** The bars' area on a typical phone, used until the first layout. */
 const INITIAL_LIST_SIZE: Size = { width: 358, height: 520 };
 
 /** Height of a message with its icon, and of the last chord's card. */
-const FULL_MESSAGE_HEIGHT = 180;
+const FULL_MESSAGE_HEIGHT = 195;
 const LAST_CHORD_HEIGHT = 110;
 
 interface TunerBodyProps {
@@ -30,7 +30,7 @@ export function TunerBody({
   plotHeight,
   onSave,
 }: TunerBodyProps): ReactElement {
-  const { showSpectrum } = useSettings().settings;
+  const { showSpectrum, displayMode } = useSettings().settings;
   const listeningState = useListeningState();
   const midis = useReadingSelector(({ reading }) =>
     reading.notes.map(note => note.midi),
@@ -42,11 +42,10 @@ export function TunerBody({
   const [listSize, setListSize] = useState(INITIAL_LIST_SIZE);
 
   const hasNotes = midis.length > 0;
-  const listLayout = getBarListLayout(
-    listSize,
-    Math.max(1, midis.length),
-    selectedMidi !== null,
-  );
+  const listLayout = getBarListLayout(listSize, Math.max(1, midis.length), {
+    hasSelection: selectedMidi !== null,
+    hasCentsLabels: displayMode === 'fromEqual',
+  });
   const hasMicrophone =
     listeningState.status === 'listening' ||
     (listeningState.status === 'paused' && listeningState.reason !== 'failure');

@@ -84,7 +84,9 @@ const ButtonRow = styled.View`
   gap: ${({ theme }) => theme.spacing.sm}px;
 `;
 
+/** Yoga adds a minimum width to the flex basis, which would even out the buttons' widths. */
 const ControlButton = styled(OutlineButton)<{ $flex: number }>`
   flex: ${({ $flex }) => $flex};
+  min-width: 0;
   min-height: 54px;
 `;

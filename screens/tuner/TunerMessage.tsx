@@ -31,13 +31,13 @@ const PAUSE_MESSAGES: Record<PauseReason, StatusMessageProps> = {
     icon: 'phone-in-talk-outline',
     iconColor: 'amber',
     title: INTERRUPTION_TEXT,
-    description: 'Tap Resume once the call or recording is over.',
+    description: 'Tap Resume once the call\nor recording is over.',
   },
   failure: {
     icon: 'microphone-off',
     iconColor: 'amber',
     title: 'The microphone isn’t responding',
-    description: 'Close other apps that record sound, then try again.',
+    description: 'Close other apps that record sound,\nthen try again.',
   },
 };
 
@@ -50,13 +50,14 @@ const DETECTOR_MESSAGES: Record<DetectorStatus, StatusMessageProps> = {
   ready: {
     icon: 'music-note-half',
     title: 'Play and hold a note',
-    description: 'Hold it for a second or two.\nEach note gets its own bar.',
+    description:
+      'Hold it for a second or two.\nEach note gets its own bar.\nTap yours to follow it.',
   },
   unavailable: {
     icon: 'alert-circle-outline',
     iconColor: 'amber',
     title: 'Detector unavailable — restart the app',
-    description: 'The spectrum and your snapshots still work.',
+    description: 'You can still use the spectrum\nand open your snapshots.',
   },
 };
 

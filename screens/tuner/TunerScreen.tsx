@@ -92,7 +92,7 @@ const OneColumn = styled(Column)`
 const TwoColumns = styled(Column)`
   flex: 1;
   flex-direction: row;
-  padding: ${({ theme: { spacing } }) => `${spacing.md}px ${spacing.lg}px`};
+  padding: ${({ theme: { spacing } }) => `${spacing.sm}px ${spacing.lg}px`};
 `;
 
 const SideColumn = styled.View<{ $width: number }>`

@@ -2,8 +2,8 @@ import {
   clampTrackCents,
   MAX_TRACK_CENTS,
 } from '../../components/tunerBar/trackScale';
+import type { Size } from '../../components/windowLayout';
 import { PITCH_HISTORY_LENGTH } from '../../services/ReadingStore';
-import type { Size } from './tunerLayout';
 
 /** The scale is linear below this and logarithmic above, so that the ±3¢ range is tall enough to aim for. */
 const LINEAR_RANGE_CENTS = 5;

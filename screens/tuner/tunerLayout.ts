@@ -1,10 +1,12 @@
 /** Sizes of the Tuner's parts, in dp, derived from the space that they have. */
+import { COMPACT_TEXT_SIZE } from '../../components/tunerBar/CompactBarContent';
+import { EXPANDED_TEXT_SIZE } from '../../components/tunerBar/ExpandedBarContent';
 import type { TunerBarLayout } from '../../components/tunerBar/TunerBar';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import {
+  getSideColumnWidth,
+  isTabletWindow,
+} from '../../components/windowLayout';
+import type { Size } from '../../components/windowLayout';
 
 export interface ScreenLayout {
   isTwoColumn: boolean;
@@ -23,15 +25,24 @@ export interface BarListLayout {
   hasLegend: boolean;
 }
 
-const MIN_LANDSCAPE_WIDTH = 560;
-const MIN_TABLET_SIZE = 600;
+interface BarListContent {
+  hasSelection: boolean;
+  /** True if each number is labelled "from equal". */
+  hasCentsLabels: boolean;
+}
+
 const MIN_TALL_PHONE_HEIGHT = 700;
 const SCREEN_MARGIN = 16;
 
 /** A bar on a 390 dp phone, at which scale is 1. */
 const BASE_BAR_WIDTH = 358;
-const MIN_BAR_SCALE = 0.75;
 const MAX_BAR_SCALE = 1.5;
+
+/** Lets six bars and a panel fit a landscape phone. Smaller windows scroll. */
+const MIN_COMPACT_SCALE = 0.75;
+
+/** Expanded bars are denser, so their numbers must be this much larger to be chosen. */
+const MIN_EXPANDED_TEXT_RATIO = 1.15;
 
 /** A bar needs `fixedHeight + scaledHeight * scale`, and grows to at most maxHeight. */
 const BAR_METRICS = {
@@ -41,54 +52,69 @@ const BAR_METRICS = {
 
 /** Height of the scale legend, and of the selected bar's "You are…" line. */
 const TEXT_LINE_HEIGHT = 24;
+const CENTS_LABEL_HEIGHT = 11;
 
-function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(maximum, Math.max(minimum, value));
-}
+const MIN_PLOT_HEIGHT = 48;
 
-export function getScreenLayout({ width, height }: Size): ScreenLayout {
-  const isTablet = Math.min(width, height) >= MIN_TABLET_SIZE;
-  const isTwoColumn =
-    isTablet || (width > height && width >= MIN_LANDSCAPE_WIDTH);
+export function getScreenLayout(windowSize: Size): ScreenLayout {
+  const { width, height } = windowSize;
+  const isTablet = isTabletWindow(windowSize);
+  const sideColumnWidth = getSideColumnWidth(windowSize);
+  const isTwoColumn = sideColumnWidth !== null;
   const phoneNameSize =
     isTwoColumn || height >= MIN_TALL_PHONE_HEIGHT ? 54 : 46;
   return {
     isTwoColumn,
-    headerWidth: isTwoColumn
-      ? clamp(Math.round(width * 0.32), 236, 400)
-      : width - 2 * SCREEN_MARGIN,
+    headerWidth: sideColumnWidth ?? width - 2 * SCREEN_MARGIN,
     chordNameSize: isTablet ? 76 : phoneNameSize,
-    plotHeight: clamp(Math.round(height * (isTablet ? 0.16 : 0.1)), 48, 200),
+    plotHeight: Math.max(
+      MIN_PLOT_HEIGHT,
+      Math.round(height * (isTablet ? 0.16 : 0.1)),
+    ),
   };
 }
 
+/** Returns the largest scale at which barCount bars fit size. */
+function getFittingScale(
+  layout: TunerBarLayout,
+  { width, height }: Size,
+  barCount: number,
+): number {
+  const { gap, fixedHeight, scaledHeight } = BAR_METRICS[layout];
+  const barHeight = (height - gap * (barCount - 1)) / barCount;
+  return Math.min(
+    (barHeight - fixedHeight) / scaledHeight,
+    width / BASE_BAR_WIDTH,
+    MAX_BAR_SCALE,
+  );
+}
+
 /**
- * Uses expanded bars if barCount of them fit listSize, and compact ones
- * otherwise. The legend is shown only if the bars need not shrink for it.
+ * Chooses the layout whose numbers are clearly larger. The legend is shown only
+ * if the bars need not shrink for it.
  */
 export function getBarListLayout(
   listSize: Size,
   barCount: number,
-  hasSelection: boolean,
+  { hasSelection, hasCentsLabels }: BarListContent,
 ): BarListLayout {
-  function getHeightScale(layout: TunerBarLayout, listHeight: number): number {
-    const { gap, fixedHeight, scaledHeight } = BAR_METRICS[layout];
-    const barHeight = (listHeight - gap * (barCount - 1)) / barCount;
-    return (barHeight - fixedHeight) / scaledHeight;
-  }
   const expandedHeight =
-    listSize.height - (hasSelection ? TEXT_LINE_HEIGHT : 0);
-  const isExpanded =
-    getHeightScale('expanded', expandedHeight) >= MIN_BAR_SCALE;
-  const barLayout = isExpanded ? 'expanded' : 'compact';
-  const scale = clamp(
-    Math.min(
-      getHeightScale(barLayout, isExpanded ? expandedHeight : listSize.height),
-      listSize.width / BASE_BAR_WIDTH,
-    ),
-    MIN_BAR_SCALE,
-    MAX_BAR_SCALE,
+    listSize.height -
+    (hasSelection ? TEXT_LINE_HEIGHT : 0) -
+    (hasCentsLabels ? barCount * CENTS_LABEL_HEIGHT : 0);
+  const getExpandedScale = (height: number): number =>
+    getFittingScale('expanded', { ...listSize, height }, barCount);
+  const expandedScale = getExpandedScale(expandedHeight);
+  const compactScale = Math.max(
+    MIN_COMPACT_SCALE,
+    getFittingScale('compact', listSize, barCount),
   );
+  const isExpanded =
+    expandedScale * EXPANDED_TEXT_SIZE >=
+    Math.max(1, compactScale) * COMPACT_TEXT_SIZE * MIN_EXPANDED_TEXT_RATIO;
+
+  const barLayout = isExpanded ? 'expanded' : 'compact';
+  const scale = isExpanded ? expandedScale : compactScale;
   const { gap, maxHeight } = BAR_METRICS[barLayout];
   return {
     barLayout,
@@ -96,7 +122,7 @@ export function getBarListLayout(
     gap,
     maxBarHeight: maxHeight * Math.max(1, scale),
     hasLegend:
-      getHeightScale('expanded', expandedHeight - TEXT_LINE_HEIGHT) >= scale &&
-      isExpanded,
+      isExpanded &&
+      getExpandedScale(expandedHeight - TEXT_LINE_HEIGHT) === scale,
   };
 }

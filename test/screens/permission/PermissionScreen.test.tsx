@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { PermissionStatus } from '../../../services/MicrophonePermission';
 import { renderApp } from '../../support/renderApp';
-import { getButton, pressButton } from '../tuner/tunerQueries';
+import { getButton, pressButton } from '../../support/appQueries';
 
 async function answerFirstPrompt(promptResult: PermissionStatus) {
   const app = await renderApp({ isFirstLaunch: true });

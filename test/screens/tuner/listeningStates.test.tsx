@@ -3,7 +3,7 @@ import { FakeAudioSource } from '../../../dev/fakes/FakeAudioSource';
 import { FakeMicrophonePermission } from '../../../dev/fakes/FakeMicrophonePermission';
 import { UnavailableNoteDetector } from '../../../dev/fakes/UnavailableNoteDetector';
 import { renderApp } from '../../support/renderApp';
-import { getBars, getButton, pressButton } from './tunerQueries';
+import { getBars, getButton, pressButton } from '../../support/appQueries';
 
 async function pauseOnNote() {
   const app = await renderApp();

@@ -9,7 +9,12 @@ import { createSnapshot } from '../../../services/createSnapshot';
 import { darkTheme } from '../../../theme';
 import { createFrame } from '../../services/createFrame';
 import { renderApp } from '../../support/renderApp';
-import { getBars, getButton, getChordName, pressButton } from './tunerQueries';
+import {
+  getBars,
+  getButton,
+  getChordName,
+  pressButton,
+} from '../../support/appQueries';
 
 test('disables Snapshot while no note is held', async () => {
   await renderApp();
@@ -80,7 +85,7 @@ describe('the hint line', () => {
     );
 
     expect(screen.getByText('Hold notes steady')).toBeOnTheScreen();
-    expect(screen.getByTestId('bar-list')).toHaveStyle({ opacity: 0.45 });
+    expect(screen.getByTestId('bar-list')).toHaveStyle({ opacity: 0.55 });
   });
 });
 

@@ -1,6 +1,11 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { renderApp } from '../../support/renderApp';
-import { getBars, getButton, getChordName, pressButton } from './tunerQueries';
+import {
+  getBars,
+  getButton,
+  getChordName,
+  pressButton,
+} from '../../support/appQueries';
 
 /** The group is 7¢ above its targets, and the third 20¢ above its own. */
 const SHARP_THIRD_CHORD = 'Bb3+7 D4+6.3 F4+9';

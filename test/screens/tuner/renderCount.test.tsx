@@ -4,7 +4,7 @@ import { getSampleCount } from '../../../dev/signals/Signal';
 import { createChordStream } from '../../../dev/signals/synthesizeChord';
 import type { Settings } from '../../../domain/Settings';
 import { renderApp } from '../../support/renderApp';
-import { pressButton } from './tunerQueries';
+import { pressButton } from '../../support/appQueries';
 
 const LIVE_COMPONENT_NAMES = ['LevelMeter', 'HeatMap', 'PlotLines', 'LiveBar'];
 const SETTLING_MS = 3000;

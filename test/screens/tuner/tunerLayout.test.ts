@@ -3,6 +3,8 @@ import {
   getScreenLayout,
 } from '../../../screens/tuner/tunerLayout';
 
+const PLAIN_CONTENT = { hasSelection: false, hasCentsLabels: false };
+
 test.each([
   { width: 360, height: 640, isTwoColumn: false },
   { width: 430, height: 932, isTwoColumn: false },
@@ -24,13 +26,14 @@ test.each([
   '$barCount bars in $height dp are $barLayout',
   ({ barCount, height, barLayout }) => {
     expect(
-      getBarListLayout({ width: 328, height }, barCount, false).barLayout,
+      getBarListLayout({ width: 328, height }, barCount, PLAIN_CONTENT)
+        .barLayout,
     ).toBe(barLayout);
   },
 );
 
 test('drops the legend before it shrinks the bars', () => {
   expect(
-    getBarListLayout({ width: 328, height: 400 }, 4, false).hasLegend,
+    getBarListLayout({ width: 328, height: 400 }, 4, PLAIN_CONTENT).hasLegend,
   ).toBe(false);
 });
