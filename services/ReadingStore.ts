@@ -12,7 +12,7 @@ import { ObservableState } from './ObservableState';
 import { appendSpectrogramRow, EMPTY_SPECTROGRAM } from './spectrogram';
 import type { Spectrogram } from './spectrogram';
 
-export const PITCH_HISTORY_MS = 10_000;
+const PITCH_HISTORY_MS = 10_000;
 export const PITCH_HISTORY_LENGTH = PITCH_HISTORY_MS / FRAME_INTERVAL_MS;
 
 export type ReadingSettings = Pick<
