@@ -60,7 +60,6 @@ export const LINE_HEIGHT_RATIO = 1.4;
 const typography = {
   display: { font: fonts.bold, size: 40, maxScale: 1.15 },
   title: { font: fonts.medium, size: 22, maxScale: 1.3 },
-  value: { font: fonts.bold, size: 22, maxScale: 1.3 },
   heading: { font: fonts.medium, size: 18, maxScale: 1.5 },
   button: { font: fonts.medium, size: 16, maxScale: 1.5 },
   body: { font: fonts.regular, size: 16, maxScale: 2 },
