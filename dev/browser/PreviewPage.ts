@@ -161,10 +161,6 @@ export class PreviewPage {
     await this.page.evaluate(DISABLE_LONG_TIMERS_SCRIPT);
   }
 
-  activateFault(fault: Fault): Promise<void> {
-    return this.page.evaluate(name => preview.setFault(name, true), fault);
-  }
-
   triggerEvent(event: DeviceEvent): Promise<void> {
     return this.page.evaluate(name => preview.triggerEvent(name), event);
   }

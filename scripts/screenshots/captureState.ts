@@ -18,11 +18,14 @@ export interface CaptureContext {
   deviceScaleFactor: number;
 }
 
-/** Covers the layout passes after a resize, and the toast's and needle's animations. */
-const SETTLING_TIME_MS = 300;
-/** Resolves once the page has drawn a frame and has no work left, however slow the machine is. */
-const WAIT_FOR_LAYOUT_SCRIPT =
-  'new Promise(resolve => requestAnimationFrame(() => requestIdleCallback(resolve)))';
+/** Covers the toast's and the needle's animations. */
+const ANIMATION_TIME_MS = 300;
+/** A resize takes several frames, because each measured size changes the next layout. */
+const WAIT_FOR_LAYOUT_SCRIPT = `(async () => {
+  for (let frameIndex = 0; frameIndex < 6; frameIndex++) {
+    await new Promise(requestAnimationFrame);
+  }
+})()`;
 const EXPECTED_TEXT_TIMEOUT_MS = 15_000;
 
 /** Saves one picture of the state for each variant. */
@@ -48,8 +51,7 @@ export async function captureState(
       await page.emulateMedia({ colorScheme: themeName });
       await preview.setWindowSize(sizeName);
       await page.evaluate(WAIT_FOR_LAYOUT_SCRIPT);
-      await page.waitForTimeout(SETTLING_TIME_MS);
-      await page.evaluate(WAIT_FOR_LAYOUT_SCRIPT);
+      await page.waitForTimeout(ANIMATION_TIME_MS);
       await preview
         .getText(state.expectedText)
         .scrollIntoViewIfNeeded({ timeout: EXPECTED_TEXT_TIMEOUT_MS });
