@@ -11,11 +11,16 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
+function getCommonPrefixLength(left: string[], right: string[]): number {
+  const mismatchIndex = left.findIndex((item, index) => item !== right[index]);
+  return mismatchIndex === -1 ? left.length : mismatchIndex;
+}
+
 /**
  * Strips unstorable characters from text and limits it to maxLength code points.
  *
- * @param previousText The value before the edit. The ending that it shares with
- * text is kept, so that an insertion into a full field is cut, not the field's end.
+ * @param previousText The value before the edit. The part of it that follows the
+ * edit is kept, so that an overlong insertion is truncated, not the field's end.
  */
 export function limitText(
   text: string,
@@ -27,14 +32,11 @@ export function limitText(
     return codePoints.join('');
   }
   const previousCodePoints = Array.from(previousText).slice(-maxLength);
-  let suffixLength = 0;
-  while (
-    suffixLength < previousCodePoints.length &&
-    previousCodePoints[previousCodePoints.length - 1 - suffixLength] ===
-      codePoints[codePoints.length - 1 - suffixLength]
-  ) {
-    suffixLength += 1;
-  }
+  const prefixLength = getCommonPrefixLength(previousCodePoints, codePoints);
+  const suffixLength = getCommonPrefixLength(
+    previousCodePoints.slice(prefixLength).reverse(),
+    [...codePoints].reverse(),
+  );
   codePoints.splice(maxLength - suffixLength, codePoints.length - maxLength);
   return codePoints.join('');
 }

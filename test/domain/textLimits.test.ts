@@ -31,6 +31,10 @@ test.each([
   },
 );
 
+test('cuts an overlong appended text that ends as the old text does', () => {
+  expect(limitText('Bar 32. Too sharp.', 8, 'Bar 32.')).toBe('Bar 32. ');
+});
+
 test('any text fits the limit, at no more than four JSON bytes a character', () => {
   const codeUnit = fc.integer({ min: 0, max: 0xffff }).map(String.fromCharCode);
   const text = fc.oneof(
