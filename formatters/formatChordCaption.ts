@@ -22,7 +22,12 @@ export const INTERVAL_NAMES = [
   'Major 7th',
 ];
 
-export const CONCERT_PITCH_TEXT = 'Concert pitch';
+/** Returns the caption part that marks a concert name, or null if written and concert pitch are equal. */
+export function formatConcertPitchLabel(
+  transposition: Settings['transposition'],
+): string | null {
+  return transposition === 'C' ? null : 'Concert pitch';
+}
 
 /** Joins the parts of a caption with middle dots, skipping nulls. */
 export function joinCaptionParts(parts: readonly (string | null)[]): string {
@@ -69,7 +74,7 @@ export function formatChordCaption(
     return null;
   }
   const caption = joinCaptionParts([
-    transposition === 'C' ? null : CONCERT_PITCH_TEXT,
+    formatConcertPitchLabel(transposition),
     formatInterval(chord),
     formatMissingTones(chord),
   ]);

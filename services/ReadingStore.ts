@@ -24,6 +24,8 @@ export interface ReadingState {
   reading: ChordReading;
   /** The chord held before the notes stopped. Null while reading has notes. */
   lastStableReading: ChordReading | null;
+  /** True until a newer stable frame replaces the one that was saved. */
+  isLastStableReadingSaved: boolean;
   levelDb: number;
   isClipping: boolean;
   detectorStatus: DetectorStatus;
@@ -69,6 +71,7 @@ export class ReadingStore extends ObservableState<ReadingState> {
         lockedRootPitchClass: null,
       }),
       lastStableReading: null,
+      isLastStableReadingSaved: false,
       detectorStatus: 'loading',
       selectedMidi: null,
       lockedRootPitchClass: null,
@@ -81,9 +84,10 @@ export class ReadingStore extends ObservableState<ReadingState> {
     const state = this.getState();
     const { selectedMidi, lockedRootPitchClass } = state;
     this.recentFrames = appendToHistory(this.recentFrames, frame);
+    const previousStableFrame = this.lastStableFrame;
     this.lastStableFrame = findLastStableFrame(
       this.recentFrames,
-      this.lastStableFrame,
+      previousStableFrame,
     );
     const reading = this.createReading(frame, lockedRootPitchClass);
     this.setState({
@@ -94,6 +98,9 @@ export class ReadingStore extends ObservableState<ReadingState> {
           ? null
           : (state.lastStableReading ??
             this.createLastStableReading(lockedRootPitchClass)),
+      isLastStableReadingSaved:
+        state.isLastStableReadingSaved &&
+        this.lastStableFrame === previousStableFrame,
       levelDb: frame.levelDb,
       isClipping: frame.isClipping,
       pitchHistory:
@@ -125,6 +132,10 @@ export class ReadingStore extends ObservableState<ReadingState> {
 
   setDetectorStatus(detectorStatus: DetectorStatus): void {
     this.setState({ ...this.getState(), detectorStatus });
+  }
+
+  markLastStableReadingSaved(): void {
+    this.setState({ ...this.getState(), isLastStableReadingSaved: true });
   }
 
   setSelectedMidi(selectedMidi: number | null): void {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { AppText, FieldLabel } from '../../components/AppText';
@@ -7,10 +6,12 @@ import { OutlineButton } from '../../components/OutlineButton';
 import { PitchName } from '../../components/PitchName';
 import { CentsValue } from '../../components/tunerBar/CentsValue';
 import { getTunerBarValues } from '../../components/tunerBar/getTunerBarValues';
+import { useListeningServices } from '../../contexts/ListeningContext';
 import { useSettings } from '../../contexts/SettingsContext';
+import { useReadingSelector } from '../../contexts/useReadingSelector';
 import type { ChordReading } from '../../domain/ChordReading';
 import {
-  CONCERT_PITCH_TEXT,
+  formatConcertPitchLabel,
   joinCaptionParts,
 } from '../../formatters/formatChordCaption';
 import { formatChordName } from '../../formatters/formatChordName';
@@ -22,13 +23,14 @@ interface LastChordCardProps {
   onSave(reading: ChordReading): boolean;
 }
 
-/** The chord that was just held, for players whose hands were busy until the cut-off. */
+/** Shows the last stable reading after the note offset, when players are free to save it. */
 export function LastChordCard({
   reading,
   onSave,
 }: LastChordCardProps): ReactElement {
   const { settings } = useSettings();
-  const [isSaved, setIsSaved] = useState(false);
+  const { readingStore } = useListeningServices();
+  const isSaved = useReadingSelector(state => state.isLastStableReadingSaved);
   const bars = reading.notes.map(note =>
     getTunerBarValues(note, reading, settings),
   );
@@ -38,13 +40,19 @@ export function LastChordCard({
     ...bars.map(bar => bar.spokenText),
   ].join('. ');
 
+  function saveReading(): void {
+    if (onSave(reading)) {
+      readingStore.markLastStableReadingSaved();
+    }
+  }
+
   return (
     <CardPanel $gap="sm" testID="last-chord">
       <FlexColumn accessible aria-label={spokenText} $gap="xs">
         <FieldLabel maxFontSizeMultiplier={1.3}>
           {joinCaptionParts([
             'Last chord',
-            settings.transposition === 'C' ? null : CONCERT_PITCH_TEXT,
+            formatConcertPitchLabel(settings.transposition),
             isFromEqual ? 'From equal' : null,
           ])}
         </FieldLabel>
@@ -74,7 +82,7 @@ export function LastChordCard({
         label={isSaved ? 'Saved' : 'Save'}
         variant={isSaved ? 'neutral' : 'outlined'}
         isDisabled={isSaved}
-        onPress={() => setIsSaved(onSave(reading))}
+        onPress={saveReading}
       />
     </CardPanel>
   );

@@ -8,7 +8,7 @@ import { TunerBar } from '../../../components/tunerBar/TunerBar';
 import { useSettings } from '../../../contexts/SettingsContext';
 import type { Snapshot } from '../../../domain/Snapshot';
 import {
-  CONCERT_PITCH_TEXT,
+  formatConcertPitchLabel,
   joinCaptionParts,
 } from '../../../formatters/formatChordCaption';
 import { formatReferencePitch } from '../../../formatters/formatReferencePitch';
@@ -45,7 +45,7 @@ export function SnapshotReading({
           {joinCaptionParts([
             formatTimestamp(snapshot.createdAt),
             formatReferencePitch(snapshot.referenceHz),
-            settings.transposition === 'C' ? null : CONCERT_PITCH_TEXT,
+            formatConcertPitchLabel(settings.transposition),
           ])}
         </AppText>
       </Column>

@@ -149,6 +149,35 @@ describe('a conductor after the notes stop', () => {
 
     expect(getButton('Saved')).toBeDisabled();
   });
+
+  test('cannot save it again after a note too brief to replace it', async () => {
+    const app = await saveLastChord();
+
+    await app.playChord('A4', { durationMs: 1000 });
+    await app.playSilence(1500);
+
+    expect(screen.getByTestId('last-chord')).toHaveTextContent(/B♭ Major/);
+    expect(getButton('Saved')).toBeDisabled();
+  });
+
+  test('can save a chord that was played while another screen was open', async () => {
+    const app = await saveLastChord();
+    await pressButton(app, 'Snapshots');
+    await app.playChord('C4 E4 G4');
+    await app.playSilence(1500);
+
+    await pressButton(app, 'Back');
+
+    expect(getButton('Save')).toBeEnabled();
+  });
+
+  test('has the last chord described by a screen reader', async () => {
+    await saveLastChord();
+
+    expect(
+      screen.getByLabelText(/^Last chord: B flat major\. B flat 3, root/),
+    ).toBeOnTheScreen();
+  });
 });
 
 describe('note names', () => {
