@@ -43,7 +43,12 @@ export function AppNavigator(): ReactElement {
       >
         <Stack.Screen name="Permission" component={PermissionScreen} />
         <Stack.Screen name="Tuner" component={TunerScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen
+          name="Settings"
+          component={SettingsScreen}
+          // From iOS 26 a rightward drag anywhere goes back, which competes with the slider.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Guide" component={GuideScreen} />
         <Stack.Screen name="Snapshots" component={SnapshotsScreen} />
         <Stack.Screen name="SnapshotDetail" component={SnapshotDetailScreen} />
