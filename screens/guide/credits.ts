@@ -1,4 +1,4 @@
-export interface Credit {
+interface Credit {
   name: string;
   copyright: string;
 }
@@ -41,11 +41,11 @@ export const LICENSE_GROUPS: LicenseGroup[] = [
       },
       {
         name: '@react-native-async-storage/async-storage',
-        copyright: 'The Async Storage contributors',
+        copyright: '2025 Krzysztof Borowy',
       },
       {
         name: '@react-native-community/slider',
-        copyright: 'React Native Community',
+        copyright: '2019 react-native-community',
       },
       {
         name: '@react-native-vector-icons/material-design-icons',
