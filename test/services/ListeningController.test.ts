@@ -6,7 +6,7 @@ import { ListeningController } from '../../services/ListeningController';
 import type { PermissionStatus } from '../../services/MicrophonePermission';
 import { PermissionController } from '../../services/PermissionController';
 import { ReadingStore } from '../../services/ReadingStore';
-import { createFrame } from './createFrame';
+import { buildFrame } from '../fixtures/snapshots';
 
 function flushPromises() {
   return new Promise(resolve => setImmediate(resolve));
@@ -70,7 +70,7 @@ test('stays paused on return from the background', async () => {
 
 test('a pause keeps the reading', async () => {
   const { controller, readingStore } = await launchController();
-  readingStore.addFrame(createFrame('A4'));
+  readingStore.addFrame(buildFrame('A4'));
 
   controller.pauseListening('user');
 
@@ -79,7 +79,7 @@ test('a pause keeps the reading', async () => {
 
 test('a revocation clears the reading', async () => {
   const { audioSource, readingStore } = await launchController();
-  readingStore.addFrame(createFrame('A4'));
+  readingStore.addFrame(buildFrame('A4'));
 
   audioSource.emitEvent({ type: 'permissionRevoked' });
 

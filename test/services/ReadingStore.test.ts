@@ -5,7 +5,7 @@ import {
   PITCH_HISTORY_LENGTH,
   ReadingStore,
 } from '../../services/ReadingStore';
-import { createFrame } from './createFrame';
+import { buildFrame } from '../fixtures/snapshots';
 
 const A4_MIDI = 69;
 const F_PITCH_CLASS = 5;
@@ -22,7 +22,7 @@ function addFrames(
   overrides: Partial<AnalysisFrame> = {},
 ) {
   for (let timeMs = 0; timeMs < durationMs; timeMs += FRAME_INTERVAL_MS) {
-    store.addFrame(createFrame(notation, overrides));
+    store.addFrame(buildFrame(notation, overrides));
   }
 }
 

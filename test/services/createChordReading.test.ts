@@ -90,19 +90,28 @@ describe('at another reference than the frame’s', () => {
   });
 
   test('the notes and the chord are renamed', () => {
-    const reading = readAtReference(buildFrame('Bb3 D4 F4', 450), 430);
+    const reading = readAtReference(
+      buildFrame('Bb3 D4 F4', { referenceHz: 450 }),
+      430,
+    );
 
     expect(reading.chordName).toBe('B Major');
   });
 
   test('notes that are not shown are renamed with the others', () => {
-    const frame = { ...buildFrame('Bb3 F4', 450), activeMidis: [58, 61, 65] };
+    const frame = {
+      ...buildFrame('Bb3 F4', { referenceHz: 450 }),
+      activeMidis: [58, 61, 65],
+    };
 
     expect(readAtReference(frame, 430).chordName).toBe('Bm');
   });
 
   test('two notes that become the same note share one bar', () => {
-    const { notes } = readAtReference(buildFrame('A4+40 Bb4-40', 442), 436);
+    const { notes } = readAtReference(
+      buildFrame('A4+40 Bb4-40', { referenceHz: 442 }),
+      436,
+    );
 
     expect(notes.map(note => note.name)).toEqual(['B♭4']);
   });
@@ -115,7 +124,9 @@ describe('at another reference than the frame’s', () => {
         referenceHz,
         referenceHz,
         (cents, frameReferenceHz, newReferenceHz) => {
-          const frame = buildFrame(`C3-${cents} E4+${cents}`, frameReferenceHz);
+          const frame = buildFrame(`C3-${cents} E4+${cents}`, {
+            referenceHz: frameReferenceHz,
+          });
           for (const note of readAtReference(frame, newReferenceHz).notes) {
             expect(Math.abs(note.centsFromEqual)).toBeLessThanOrEqual(50);
           }

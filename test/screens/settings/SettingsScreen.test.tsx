@@ -1,6 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import type { Settings } from '../../../domain/Settings';
-import { readStoredValue } from '../../services/persistence/launchStore';
+import requiredFields from '../../fixtures/storage-required-fields.json';
+import {
+  createStorage,
+  readStoredValue,
+} from '../../services/persistence/launchStore';
 import { renderApp, type RenderedApp } from '../../support/renderApp';
 import { pressButton } from '../../support/appQueries';
 
@@ -76,6 +80,26 @@ test('instrument keys follow the note names', async () => {
     'A',
     'Es',
     'F',
+  ]);
+});
+
+test('settings stored with only the required fields open unchanged', async () => {
+  const app = await renderApp({ storage: createStorage(requiredFields) });
+
+  await pressButton(app, 'A4 = 438, Settings');
+
+  expect(screen.getByRole('switch', { name: 'Spectrum panel' })).toBeChecked();
+  expect(
+    screen
+      .getAllByRole('radio', { checked: true })
+      .map(option => option.props.accessibilityLabel),
+  ).toEqual([
+    'Low',
+    'Harmonic minus 31 cents',
+    'C',
+    'Flats',
+    'English',
+    'Dark',
   ]);
 });
 

@@ -1,13 +1,11 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { FakeKeyValueStorage } from '../../../dev/fakes/FakeKeyValueStorage';
 import { parseTones } from '../../../dev/signals/parseTones';
 import { amplifySignal, createWhiteNoise } from '../../../dev/signals/Signal';
 import { synthesizeChord } from '../../../dev/signals/synthesizeChord';
 import { MAX_SNAPSHOT_COUNT } from '../../../domain/Snapshot';
-import { createChordReading } from '../../../services/createChordReading';
-import { createSnapshot } from '../../../services/createSnapshot';
 import { darkTheme } from '../../../theme';
-import { createFrame } from '../../services/createFrame';
+import { buildSnapshots } from '../../fixtures/snapshots';
+import { createStorage } from '../../services/persistence/launchStore';
 import { renderApp } from '../../support/renderApp';
 import {
   getBars,
@@ -91,19 +89,8 @@ describe('the hint line', () => {
 
 describe('at the snapshot limit', () => {
   async function saveAtLimit() {
-    const reading = createChordReading(createFrame('A4'), {
-      referenceHz: 442,
-      seventhTarget: 'pythagorean',
-      lockedRootPitchClass: null,
-    });
-    const snapshots = Array.from({ length: MAX_SNAPSHOT_COUNT }, (_, index) =>
-      createSnapshot(reading, `snapshot-${index}`, new Date()),
-    );
-    const app = await renderApp({
-      storage: new FakeKeyValueStorage({
-        snapshots: JSON.stringify(snapshots),
-      }),
-    });
+    const snapshots = buildSnapshots(MAX_SNAPSHOT_COUNT);
+    const app = await renderApp({ storage: createStorage({ snapshots }) });
     await app.playChord('A4');
     await pressButton(app, 'Snapshot');
     return app;
