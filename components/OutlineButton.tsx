@@ -21,7 +21,7 @@ const VARIANT_COLORS = {
   destructive: { border: 'red', content: 'red' },
 } satisfies Record<string, VariantColors>;
 
-export type ButtonVariant = keyof typeof VARIANT_COLORS;
+type ButtonVariant = keyof typeof VARIANT_COLORS;
 
 interface OutlineButtonProps {
   /** Also the accessibility label, unless accessibilityLabel is given. */

@@ -10,7 +10,7 @@ export function isTabletWindow({ width, height }: Size): boolean {
   return Math.min(width, height) >= MIN_TABLET_SIZE;
 }
 
-/** Returns the width in dp of the Tuner's left column, or null if the window has room for only one column. */
+/** Returns the width in dp of the Tuner's left column, or null if the window fits only one column. */
 export function getSideColumnWidth(windowSize: Size): number | null {
   const { width, height } = windowSize;
   const isLandscape = width > height && width >= MIN_LANDSCAPE_WIDTH;

@@ -16,7 +16,7 @@ import { SnapshotStore } from '../services/persistence/SnapshotStore';
 import { hideToast, showToast } from './showToast';
 import { useLoadedStore } from './useLoadedStore';
 
-export type SaveResult = 'saved' | 'limitReached' | 'noMeasuredNote';
+type SaveResult = 'saved' | 'limitReached' | 'noMeasuredNote';
 
 const WRITE_FAILURE_MESSAGE =
   'Couldn’t save your snapshots. They’re kept until you close the app.';

@@ -115,7 +115,7 @@ export class ListeningController extends ObservableState<ListeningState> {
     if (previousState.status === 'listening') {
       this.stopCapture();
     }
-    // Only a pause keeps the reading, and a failure's message takes its place.
+    // Only a pause keeps the reading, except that a failure's message replaces it.
     if (state.status !== 'paused' || state.reason === 'failure') {
       this.dependencies.readingStore.clearFrames();
     }

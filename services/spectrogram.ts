@@ -9,7 +9,7 @@ export const VISIBLE_ROW_COUNT = 40;
 /** One more than fills the panel, since the newest strip is partly above it. */
 const MAX_STRIP_COUNT = VISIBLE_ROW_COUNT / STRIP_ROW_COUNT + 1;
 
-export interface SpectrogramStrip {
+interface SpectrogramStrip {
   /** Counts up from 0 for the life of the spectrogram. */
   index: number;
   /** SVG path data for heat levels 1 and up. One unit is a column wide and a row high, with the newest row at the top. */

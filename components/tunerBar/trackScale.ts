@@ -2,7 +2,7 @@
 export const MAX_TRACK_CENTS = 50;
 
 /** Space between each end of the scale and the track's edge, so that the needle stays inside. */
-export const TRACK_INSET = 8;
+const TRACK_INSET = 8;
 
 export function clampTrackCents(cents: number): number {
   return Math.min(MAX_TRACK_CENTS, Math.max(-MAX_TRACK_CENTS, cents));

@@ -19,7 +19,7 @@ const INDICATORS: Record<
   blocked: { text: 'Off', icon: 'microphone-off', color: 'secondaryText' },
 };
 
-/** With isCompact, the level meter takes the place of the word "Listening". */
+/** With isCompact, the level meter replaces the word "Listening". */
 export function ListeningIndicator({
   isCompact,
 }: {

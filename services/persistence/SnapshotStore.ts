@@ -23,7 +23,7 @@ export class SnapshotStore extends PersistentStore<SnapshotsState> {
     super(storage, 'snapshots', INITIAL_SNAPSHOTS_STATE, onWriteFailure);
   }
 
-  /** Pending deletions do not count towards the limit, and are committed if the snapshot needs their room. */
+  /** Pending deletions do not count towards the limit, and are committed if the stored count would exceed it. */
   saveSnapshot(snapshot: Snapshot): 'saved' | 'limitReached' {
     const state = this.getState();
     if (listVisibleSnapshots(state).length >= MAX_SNAPSHOT_COUNT) {

@@ -2,7 +2,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { Snapshot } from '../../../domain/Snapshot';
 
 /** A SectionList section. */
-export interface DaySection {
+interface DaySection {
   key: string;
   data: Snapshot[];
 }

@@ -105,7 +105,7 @@ describe('with 500 snapshots', () => {
     expect(listRowLabels()[0]).toBe('s499');
   });
 
-  test('a deletion makes room', async () => {
+  test('a deletion updates the remaining capacity', async () => {
     const app = await openSnapshotList(buildSnapshots(500));
     await pressButton(app, 'Show oldest first');
 

@@ -107,7 +107,7 @@ describe('at the limit', () => {
     expect(listVisibleIds()).not.toContain('new');
   });
 
-  test('a save that needs the room of a pending deletion commits it', async () => {
+  test('a save at the limit commits a pending deletion', async () => {
     const { store, listStoredIds } = await launchWithSnapshots(500);
     store.requestDeletion('s499');
 
@@ -119,7 +119,7 @@ describe('at the limit', () => {
     expect(listStoredIds()[0]).toBe('new');
   });
 
-  test('a save that has room leaves a pending deletion undoable', async () => {
+  test('a save below the limit leaves a pending deletion undoable', async () => {
     const { store, listVisibleIds } = await launchWithSnapshots(499);
     store.requestDeletion('s498');
 
