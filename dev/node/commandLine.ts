@@ -8,7 +8,7 @@ export function resolveUserPath(userPath: string): string {
 }
 
 /** Returns one line. A system error loses its code and absolute path. */
-export function formatError(error: unknown): string {
+function formatError(error: unknown): string {
   const { errno, message } = error as NodeJS.ErrnoException;
   const systemError =
     errno === undefined ? undefined : getSystemErrorMap().get(errno);

@@ -56,7 +56,7 @@ test('restores a swiped snapshot with Undo', async () => {
   expect(await readLabels(preview, 'snapshot-row')).toEqual(rowsBefore);
 });
 
-test('deletes a swiped snapshot for good once Undo has expired', async () => {
+test('permanently deletes a swiped snapshot once Undo has expired', async () => {
   const preview = await openRehearsalList();
   await swipeToDelete(preview, /Bar 32/);
 
