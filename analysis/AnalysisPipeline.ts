@@ -1,3 +1,4 @@
+import { getEqualFrequencyHz } from '../music/temperament';
 import {
   DETECTOR_HOP_MS,
   FFT_SIZE,
@@ -6,10 +7,9 @@ import {
   type AnalysisOptions,
   type TrackedNote,
 } from './AnalysisFrame';
+import type { Calibration } from './Calibration';
 import {
   ConfidenceEstimator,
-  scoreCandidate,
-  type CandidateScorer,
   type Detection,
 } from './confidence/ConfidenceEstimator';
 import { summarizeActivations } from './confidence/summarizeActivations';
@@ -36,6 +36,9 @@ const CLIPPING_HOLD_MS = 500;
 /** A window starts one frame before each hop, so that its result is in the hop's own frame. */
 const DETECTION_PHASE_MS = DETECTOR_HOP_MS - FRAME_INTERVAL_MS;
 
+/** A slow detector's earlier results are out of date after this long. */
+const MAX_RESULT_INTERVAL_MS = 1000;
+
 /** Turns frames of audio and the detector's results into notes. It counts time in frames and has no timers. */
 export class AnalysisPipeline {
   private readonly fftWindow = new SlidingWindow(FFT_SIZE);
@@ -43,18 +46,20 @@ export class AnalysisPipeline {
   private readonly spectrum = new PowerSpectrum();
   private readonly humFilter = new HumFilter();
   private readonly estimator: ConfidenceEstimator;
-  private readonly tracker = new NoteTracker();
+  private readonly tracker: NoteTracker;
   private readonly changeCounter = new NoteChangeCounter();
   private timeMs = 0;
+  private lastResultTimeMs = 0;
   private clippingUntilMs = 0;
   private hasTone = false;
   private shownNotes: TrackedNote[] = [];
 
   constructor(
     public options: AnalysisOptions,
-    scorer: CandidateScorer = scoreCandidate,
+    calibration: Calibration,
   ) {
-    this.estimator = new ConfidenceEstimator(scorer);
+    this.estimator = new ConfidenceEstimator(calibration.scoreCandidate);
+    this.tracker = new NoteTracker(calibration.scorePartial);
   }
 
   /** @param samples FRAME_INTERVAL_MS of audio at SAMPLE_RATE_HZ. */
@@ -83,7 +88,7 @@ export class AnalysisPipeline {
       isUnstable:
         this.tracker.hasUnstableNote() ||
         this.changeCounter.isUnstable(this.timeMs),
-      isClipping: this.timeMs < this.clippingUntilMs,
+      isClipping: this.isClipping(),
       levelDb,
       powerSpectrum,
     };
@@ -99,10 +104,28 @@ export class AnalysisPipeline {
   }
 
   applyActivations(activations: NoteActivations): void {
-    const summary = summarizeActivations(activations);
-    this.applyDetections(
-      this.estimator.addWindow(summary, this.options.referenceHz),
+    if (this.timeMs - this.lastResultTimeMs > MAX_RESULT_INTERVAL_MS) {
+      this.estimator.clearWindows();
+    }
+    this.lastResultTimeMs = this.timeMs;
+    const { referenceHz } = this.options;
+    const detections = this.estimator.addWindow(
+      summarizeActivations(activations),
+      referenceHz,
+      this.isClipping(),
     );
+    this.applyDetections(
+      detections.filter(
+        ({ midi, cents }) =>
+          !this.humFilter.isHumPitch(
+            getEqualFrequencyHz(midi + cents / 100, referenceHz),
+          ),
+      ),
+    );
+  }
+
+  private isClipping(): boolean {
+    return this.timeMs < this.clippingUntilMs;
   }
 
   private isWindowComplete(): boolean {

@@ -1,8 +1,8 @@
 import { appendBounded } from './appendBounded';
 
 const MAX_CHANGES_PER_SECOND = 3;
-/** Keeps the hint readable when one window of a fast passage happens to repeat the last. */
-const HOLD_MS = 500;
+/** The hint stays until the notes have not changed for this long: one window of a fast passage can repeat the last. */
+const HOLD_MS = 600;
 
 /** Tells when the notes change too often to be tuned. */
 export class NoteChangeCounter {
@@ -14,7 +14,7 @@ export class NoteChangeCounter {
     const isTooFrequent =
       this.changeTimesMs.length > MAX_CHANGES_PER_SECOND &&
       timeMs - this.changeTimesMs[0] < 1000;
-    if (isTooFrequent) {
+    if (isTooFrequent || this.isUnstable(timeMs)) {
       this.unstableUntilMs = timeMs + HOLD_MS;
     }
   }

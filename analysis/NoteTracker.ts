@@ -1,13 +1,9 @@
 import type { Sensitivity } from '../domain/Settings';
 import { getEqualFrequencyHz } from '../music/temperament';
-import {
-  DETECTOR_HOP_MS,
-  FRAME_INTERVAL_MS,
-  type TrackedNote,
-} from './AnalysisFrame';
+import type { TrackedNote } from './AnalysisFrame';
 import type { Detection } from './confidence/ConfidenceEstimator';
-import { findPartialPeaks } from './finePitch';
-import { PitchFollower } from './PitchFollower';
+import { NoteTrack } from './NoteTrack';
+import type { PartialScorer } from './pitch/PartialPool';
 import type { SpectralPeak } from './spectralPeaks';
 
 const ACTIVATION_THRESHOLDS: Record<Sensitivity, number> = {
@@ -15,78 +11,55 @@ const ACTIVATION_THRESHOLDS: Record<Sensitivity, number> = {
   medium: 0.5,
   high: 0.4,
 };
-/** An active note stays active down to this fraction of the threshold, so that a borderline one does not flicker. */
-const RELEASE_RATIO = 0.6;
-
-const MIN_PRESENCE_MS = 300;
-const MAX_ABSENCE_MS = 400;
-/** A bar keeps its last reading through a gap this long, and then shows none. */
-const MAX_HELD_READING_MS = 200;
 
 /** A detection this close to a tracked note is that note, even under its neighbour's name. */
-const SAME_NOTE_CENTS = 40;
-/** A note takes its neighbour's name a little beyond the halfway point, so that the name does not alternate there. */
-const RENAMING_CENTS = 55;
-
-interface Track {
-  midi: number;
-  /** The detector's estimate, used until `pitch` has its own. */
-  detectedCents: number;
-  pitch: PitchFollower;
-  confidence: number;
-  /** Counted in detector windows, so a dropped window is neither presence nor absence. */
-  presenceMs: number;
-  absenceMs: number;
-  ageMs: number;
-}
-
-function getTrackPitch(track: Track): number {
-  return track.midi + (track.pitch.cents ?? track.detectedCents) / 100;
-}
-
-function isConfirmed(track: Track): boolean {
-  return track.presenceMs >= MIN_PRESENCE_MS;
-}
+const SAME_NOTE_SEMITONES = 0.4;
 
 /** Decides which notes are sounding, and follows the pitch of each. */
 export class NoteTracker {
-  private tracks: Track[] = [];
+  /** Oldest first. */
+  private tracks: NoteTrack[] = [];
 
-  /** Applies one detector window, and returns whether any note became active or inactive. */
+  constructor(private readonly scorePartial: PartialScorer) {}
+
+  /** Applies one detector window, and returns whether any note entered or left. */
   applyDetections(
     detections: readonly Detection[],
     sensitivity: Sensitivity,
   ): boolean {
-    const threshold = ACTIVATION_THRESHOLDS[sensitivity];
-    for (const track of this.tracks) {
-      track.confidence = 0;
-    }
-    const sortedDetections = [...detections].sort(
-      (a, b) => b.confidence - a.confidence,
-    );
-    for (const detection of sortedDetections) {
-      const track = this.findTrack(detection) ?? this.addTrack(detection);
-      // Two names for one peak are alternatives, so their probabilities add up.
-      track.confidence = Math.min(1, track.confidence + detection.confidence);
-    }
+    // The most confident of two names for one peak is the one that gets the track.
+    const matches = [...detections]
+      .sort((first, second) => second.confidence - first.confidence)
+      .map(detection => ({
+        detection,
+        track: this.findTrack(detection) ?? this.addTrack(detection),
+      }));
 
     let hasChanged = false;
     for (const track of this.tracks) {
-      const wasActive = track.presenceMs > 0 && track.absenceMs === 0;
-      const isActive =
-        track.confidence >=
-        threshold * (isConfirmed(track) ? RELEASE_RATIO : 1);
-      hasChanged ||= isActive !== wasActive;
-      track.presenceMs += isActive ? DETECTOR_HOP_MS : 0;
-      track.absenceMs = isActive ? 0 : track.absenceMs + DETECTOR_HOP_MS;
+      const trackDetections = matches
+        .filter(match => match.track === track)
+        .map(match => match.detection);
+      // The names are alternatives, so their probabilities add up.
+      const confidence = trackDetections.reduce(
+        (sum, detection) => sum + detection.confidence,
+        0,
+      );
+      const isSustained = trackDetections.some(
+        detection => detection.isSustained,
+      );
+      const wasActive = track.isActive();
+      track.addWindow(
+        Math.min(1, confidence),
+        isSustained,
+        ACTIVATION_THRESHOLDS[sensitivity],
+      );
+      // A note that never became a bar has been counted once, on entering.
+      hasChanged ||= track.isActive()
+        ? !wasActive
+        : wasActive && track.isConfirmed();
     }
-    this.tracks = this.tracks
-      .filter(
-        track =>
-          track.absenceMs === 0 ||
-          (isConfirmed(track) && track.absenceMs < MAX_ABSENCE_MS),
-      )
-      .sort((a, b) => a.midi - b.midi);
+    this.removeEndedTracks();
     return hasChanged;
   }
 
@@ -95,66 +68,49 @@ export class NoteTracker {
     peaks: readonly SpectralPeak[],
     referenceHz: number,
   ): TrackedNote[] {
-    const getFrequencyHz = (track: Track): number =>
-      getEqualFrequencyHz(getTrackPitch(track), referenceHz);
-    const frequenciesHz = this.tracks.map(getFrequencyHz);
+    const frequenciesHz = this.tracks.map(track =>
+      getEqualFrequencyHz(track.getPitch(), referenceHz),
+    );
     this.tracks.forEach((track, trackIndex) => {
-      const nominalHz = getEqualFrequencyHz(track.midi, referenceHz);
       const otherFrequenciesHz = frequenciesHz.filter(
         (_, index) => index !== trackIndex,
       );
-      track.pitch.addFrame(
-        findPartialPeaks(peaks, nominalHz, otherFrequenciesHz),
-      );
-      track.ageMs += FRAME_INTERVAL_MS;
+      track.addFrame(peaks, otherFrequenciesHz, referenceHz);
     });
-    // The spectrum shows a cut-off half a second sooner than the detector does.
-    this.tracks = this.tracks.filter(
-      track => track.pitch.silenceMs < MAX_ABSENCE_MS,
-    );
-
-    return this.tracks.filter(isConfirmed).map(track => {
-      const hasPeak =
-        track.pitch.cents !== null &&
-        track.pitch.silenceMs <= MAX_HELD_READING_MS;
-      return {
-        midi: track.midi,
-        freqHz: hasPeak ? getFrequencyHz(track) : null,
-        confidence: track.confidence,
-        stableMs: track.ageMs,
-      };
-    });
+    this.removeEndedTracks();
+    return this.tracks
+      .filter(track => track.isConfirmed())
+      .map(track => track.toTrackedNote(referenceHz))
+      .sort((first, second) => first.midi - second.midi);
   }
 
   hasUnstableNote(): boolean {
-    return this.tracks.some(
-      track => isConfirmed(track) && track.pitch.isUnstable(),
-    );
+    return this.tracks.some(track => track.isUnstable());
   }
 
-  private findTrack({ midi, cents }: Detection): Track | undefined {
+  private findTrack({ midi, cents }: Detection): NoteTrack | undefined {
+    const pitch = midi + cents / 100;
     return (
+      this.tracks.find(track => track.midi === midi) ??
       this.tracks.find(
-        track =>
-          Math.abs(getTrackPitch(track) - track.midi) * 100 < RENAMING_CENTS &&
-          Math.abs(getTrackPitch(track) - midi - cents / 100) * 100 <
-            SAME_NOTE_CENTS &&
-          (track.midi === midi || track.presenceMs > 0 || track.confidence > 0),
-      ) ?? this.tracks.find(track => track.midi === midi)
+        track => Math.abs(track.getPitch() - pitch) < SAME_NOTE_SEMITONES,
+      )
     );
   }
 
-  private addTrack({ midi, cents }: Detection): Track {
-    const track = {
-      midi,
-      detectedCents: cents,
-      pitch: new PitchFollower(),
-      confidence: 0,
-      presenceMs: 0,
-      absenceMs: 0,
-      ageMs: DETECTOR_HOP_MS,
-    };
+  private addTrack({ midi, cents }: Detection): NoteTrack {
+    const track = new NoteTrack(midi, cents, this.scorePartial);
     this.tracks.push(track);
     return track;
+  }
+
+  /** Also removes the younger of two tracks that have come to share a name. */
+  private removeEndedTracks(): void {
+    this.tracks = this.tracks
+      .filter(track => !track.hasEnded())
+      .filter(
+        (track, index, tracks) =>
+          tracks.findIndex(other => other.midi === track.midi) === index,
+      );
   }
 }

@@ -1,4 +1,6 @@
-/** Fractional positions between two input samples. 512 keeps the rounding error below -60 dB up to 5 kHz. */
+/* eslint-disable no-bitwise -- `| 0` truncates without the native call that Math.trunc costs on Hermes. */
+
+/** Fractional positions between two input samples. 512 keeps the rounding noise below -60 dB up to 5 kHz. */
 const PHASE_COUNT = 512;
 
 function computeSinc(x: number): number {
@@ -59,17 +61,17 @@ export class Resampler {
     const output = new Float32Array(
       Math.ceil((inputCount + samples.length) / step) - outputCount,
     );
-    const lastStartIndex = samples.length - 1;
     const outputLength = output.length;
+    const phaseCount = PHASE_COUNT;
+    const maxPosition = samples.length - 1 / phaseCount;
     for (let index = 0; index < outputLength; index++) {
-      const position = (outputCount + index) * step - inputCount;
-      // Rounding can put the first or last position just outside the chunk.
-      const startIndex = Math.min(Math.trunc(position), lastStartIndex);
-      const phaseIndex = Math.min(
-        Math.trunc((position - startIndex) * PHASE_COUNT),
-        PHASE_COUNT - 1,
-      );
-      const kernelOffset = phaseIndex * tapCount;
+      const exactPosition = (outputCount + index) * step - inputCount;
+      // Rounding can put the last position at the very end of the chunk.
+      const position =
+        exactPosition < maxPosition ? exactPosition : maxPosition;
+      const startIndex = position | 0;
+      const kernelOffset =
+        (((position - startIndex) * phaseCount) | 0) * tapCount;
       let sum = 0;
       for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) {
         sum += input[startIndex + tapIndex] * kernels[kernelOffset + tapIndex];

@@ -4,11 +4,11 @@ export interface InputLevel {
   isClipped: boolean;
 }
 
-export const MIN_LEVEL_DB = -100;
+const MIN_LEVEL_DB = -100;
 
 /** Resampling rounds off a clipped waveform, so its plateaus are not exactly at 1. */
 const CLIPPED_POWER = 0.98 * 0.98;
-/** A sine that only touches full scale is clean enough, but so close to clipping that it is reported too. */
+/** More than a single click. */
 const MIN_CLIPPED_SAMPLE_COUNT = 4;
 
 export function measureInputLevel(samples: Float32Array): InputLevel {

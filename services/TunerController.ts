@@ -1,6 +1,6 @@
 import type { AnalysisFrame, AnalysisOptions } from '../analysis/AnalysisFrame';
 import { AnalysisPipeline } from '../analysis/AnalysisPipeline';
-import type { CandidateScorer } from '../analysis/confidence/ConfidenceEstimator';
+import { DEFAULT_CALIBRATION, type Calibration } from '../analysis/Calibration';
 import { FrameSplitter } from '../analysis/FrameSplitter';
 import { DEFAULT_SETTINGS } from '../domain/Settings';
 import type { DetectorStatus, NoteDetector } from './NoteDetector';
@@ -8,7 +8,8 @@ import type { DetectorStatus, NoteDetector } from './NoteDetector';
 export interface TunerListener {
   /** Called once per 50 ms of audio, whatever the detector's status. */
   onFrame(frame: AnalysisFrame): void;
-  onDetectorStatusChange(status: DetectorStatus): void;
+  /** @param cause The error that made the detector unavailable. */
+  onDetectorStatusChange(status: DetectorStatus, cause?: unknown): void;
 }
 
 /** One failed call is a dropped window. This many in a row mean that the detector is broken. */
@@ -22,21 +23,20 @@ export class TunerController {
   private pendingDetection: Promise<void> | null = null;
   private consecutiveFailureCount = 0;
 
-  /** @param scorer Replaces the calibrated network, for calibration and cross-validation. */
   constructor(
     private readonly detector: NoteDetector,
     private readonly listener: TunerListener,
-    private readonly scorer?: CandidateScorer,
+    private readonly calibration: Calibration = DEFAULT_CALIBRATION,
   ) {
-    this.pipeline = new AnalysisPipeline(DEFAULT_SETTINGS, scorer);
+    this.pipeline = new AnalysisPipeline(DEFAULT_SETTINGS, calibration);
   }
 
   /** Never rejects: a failure is reported as the status `unavailable`. */
   async loadDetector(): Promise<void> {
     try {
       await this.detector.loadModel();
-    } catch {
-      this.setDetectorStatus('unavailable');
+    } catch (error) {
+      this.setDetectorStatus('unavailable', error);
       return;
     }
     this.setDetectorStatus('ready');
@@ -52,7 +52,10 @@ export class TunerController {
 
   /** Discards all buffered audio, and the result of any detector call in flight. */
   reset(): void {
-    this.pipeline = new AnalysisPipeline(this.pipeline.options, this.scorer);
+    this.pipeline = new AnalysisPipeline(
+      this.pipeline.options,
+      this.calibration,
+    );
     this.splitter = this.createSplitter();
   }
 
@@ -83,17 +86,17 @@ export class TunerController {
       const window = pipeline.copyDetectorWindow();
       pipeline.applyActivations(await this.detector.detectNotes(window));
       this.consecutiveFailureCount = 0;
-    } catch {
+    } catch (error) {
       this.consecutiveFailureCount++;
       if (this.consecutiveFailureCount >= MAX_CONSECUTIVE_FAILURE_COUNT) {
         this.reset();
-        this.setDetectorStatus('unavailable');
+        this.setDetectorStatus('unavailable', error);
       }
     }
   }
 
-  private setDetectorStatus(status: DetectorStatus): void {
+  private setDetectorStatus(status: DetectorStatus, cause?: unknown): void {
     this.detectorStatus = status;
-    this.listener.onDetectorStatusChange(status);
+    this.listener.onDetectorStatusChange(status, cause);
   }
 }

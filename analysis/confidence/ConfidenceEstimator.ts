@@ -1,9 +1,8 @@
 import { appendBounded } from '../appendBounded';
+import { convertLogitToProbability } from '../network';
 import type { SpectralPeak } from '../spectralPeaks';
 import { findCandidates, type Candidate } from './findCandidates';
-import { computeLogit, convertLogitToProbability } from './network';
 import type { ActivationSummary } from './summarizeActivations';
-import calibratedWeights from './weights.json';
 
 /** One second of detector windows. */
 const SUMMARY_COUNT = 4;
@@ -24,14 +23,11 @@ export interface Detection {
   cents: number;
   /** The calibrated activation: the probability that the note is played. */
   confidence: number;
+  isSustained: boolean;
 }
 
-/** Returns the log-odds that a candidate is a played note. Calibration supplies its own. */
+/** Returns the log-odds that a candidate is a played note. */
 export type CandidateScorer = (candidate: Candidate) => number;
-
-export function scoreCandidate({ features }: Candidate): number {
-  return computeLogit(calibratedWeights, features);
-}
 
 /** Turns Basic Pitch's activations into probabilities, by checking each against the spectrum. */
 export class ConfidenceEstimator {
@@ -47,27 +43,36 @@ export class ConfidenceEstimator {
     appendBounded(this.peakHistory, peaks, HISTORY_FRAME_COUNT);
   }
 
-  /** Forgets the earlier windows, after one that held no tone. */
+  /** Forgets the earlier windows, after silence or a long run of dropped ones. */
   clearWindows(): void {
     this.summaries.length = 0;
     this.logitsByMidi.clear();
   }
 
-  addWindow(summary: ActivationSummary, referenceHz: number): Detection[] {
+  addWindow(
+    summary: ActivationSummary,
+    referenceHz: number,
+    isClipping: boolean,
+  ): Detection[] {
     appendBounded(this.summaries, summary, SUMMARY_COUNT);
     const peakLists = this.peakHistory
       .filter((_, index) => index % FRAME_STRIDE === 0)
       .reverse();
     const previousLogits = this.logitsByMidi;
     this.logitsByMidi = new Map();
-    return findCandidates(this.summaries, peakLists, referenceHz).map(
-      candidate => {
-        const { midi, cents } = candidate;
-        const windowLogit = this.scorer(candidate);
-        const previousLogit = previousLogits.get(midi) ?? windowLogit;
-        const logit =
-          previousLogit +
-          LOGIT_SMOOTHING_FACTOR * (windowLogit - previousLogit);
+    return findCandidates(
+      this.summaries,
+      peakLists,
+      referenceHz,
+      isClipping,
+    ).map(candidate => {
+      const { midi, cents, isSustained } = candidate;
+      const windowLogit = this.scorer(candidate);
+      const previousLogit = previousLogits.get(midi) ?? windowLogit;
+      const logit =
+        previousLogit + LOGIT_SMOOTHING_FACTOR * (windowLogit - previousLogit);
+      // The evidence on a note's attack says little about the held note.
+      if (isSustained) {
         this.logitsByMidi.set(
           midi,
           Math.max(
@@ -75,8 +80,13 @@ export class ConfidenceEstimator {
             Math.min(MAX_REMEMBERED_LOGIT, logit),
           ),
         );
-        return { midi, cents, confidence: convertLogitToProbability(logit) };
-      },
-    );
+      }
+      return {
+        midi,
+        cents,
+        isSustained,
+        confidence: convertLogitToProbability(logit),
+      };
+    });
   }
 }

@@ -6,13 +6,11 @@ const RELATED_INTERVALS = [
   -12, -19, -24, -28, -31, -34, -36, 12, 19, 24, 28, -7, 7, -5, -1, 1,
 ];
 
-const MIDDLE_MIDI = 62;
-
 /** Basic Pitch's output for the latest window, and for about the last second. */
 export interface RecentActivations {
   latest: ActivationSummary;
   previous: ActivationSummary;
-  /** Each array's mean over the recent windows. */
+  /** Each pitch's mean over the recent windows. */
   average: Float32Array;
   onsetMax: Float32Array;
   maxAverage: number;
@@ -49,20 +47,19 @@ export function getActivationFeatures(
 ): number[] {
   const { latest, previous, average, onsetMax } = activations;
   const index = midi - LOWEST_MIDI;
-  const register = (midi - MIDDLE_MIDI) / 12;
   const getRelatedActivation = (semitones: number): number =>
     ((latest.lateMean[index + semitones] ?? 0) +
       (average[index + semitones] ?? 0)) /
     2;
   return [
-    register,
+    (midi - 62) / 12, // Octaves from D4
     latest.mean[index],
     latest.lateMean[index],
     latest.max[index],
     latest.onsetMax[index],
     previous.mean[index],
     average[index],
-    Math.log(average[index] + 0.02),
+    Math.log(average[index] + 0.02), // Spreads out the low values, where doubled notes lie
     onsetMax[index],
     activations.maxAverage,
     activations.averageSum,

@@ -1,21 +1,29 @@
 import { findFirstPeakIndex, type SpectralPeak } from '../spectralPeaks';
 
 const HARMONIC_COUNT = 16;
+const HARMONICS = Array.from(
+  { length: HARMONIC_COUNT },
+  (_, index) => index + 1,
+);
 const CENTS_PER_RATIO = 1200 / Math.LN2;
 
-/** ±35¢ around each harmonic. */
-const SEARCH_RATIO = 0.02;
+/** ±45¢ around each harmonic, which holds the extremes of most vibrato. */
+const SEARCH_RATIO = 0.026;
 /** Limits the effect of a peak that belongs to another note. */
 const MAX_OFFSET_CENTS = 25;
 
 /** A frame in which the note is 16 dB weaker than of late precedes its onset. */
 const ONSET_AMPLITUDE_RATIO = 0.15;
+/** The window fades its ends, so a note that has just begun shows at about -20 dB. */
+const SUSTAINED_AMPLITUDE_RATIO = 0.1;
 /** Frames that are always included: they span the model's output. */
 export const RECENT_FRAME_COUNT = 3;
 
 /** How one harmonic of a note behaved since the onset, or for about the last second. */
 export interface HarmonicStatistics {
   harmonic: number;
+  /** The mean frequency of its peaks. */
+  frequencyHz: number;
   amplitude: number;
   prominenceDb: number;
   sharpness: number;
@@ -49,7 +57,8 @@ export interface HarmonicProfile {
   harmonics: HarmonicStatistics[];
 }
 
-function getIsolation(
+/** Returns from 0 to 1: near 0 if a strong harmonic of another note coincides with frequencyHz. */
+export function getIsolation(
   frequencyHz: number,
   otherFrequenciesHz: readonly number[],
 ): number {
@@ -69,22 +78,24 @@ function measureFrame(
   frequencyHz: number,
   pitchWeights: readonly number[],
 ): HarmonicFrame {
-  const frame: HarmonicFrame = {
-    peaks: [],
-    totalAmplitudes: [],
-    amplitude: 0,
-    cents: 0,
-  };
+  const peakCount = peaks.length;
+  const strongestPeaks = new Array<SpectralPeak | null>(HARMONIC_COUNT);
+  const totalAmplitudes = new Array<number>(HARMONIC_COUNT);
+  let amplitude = 0;
+  let deviationSum = 0;
   let weightSum = 0;
-  let index = findFirstPeakIndex(peaks, frequencyHz * (1 - SEARCH_RATIO));
-  for (let harmonic = 1; harmonic <= HARMONIC_COUNT; harmonic++) {
-    const centerHz = harmonic * frequencyHz;
+  let peakIndex = findFirstPeakIndex(peaks, frequencyHz * (1 - SEARCH_RATIO));
+  for (let index = 0; index < HARMONIC_COUNT; index++) {
+    const centerHz = (index + 1) * frequencyHz;
     const maxHz = centerHz * (1 + SEARCH_RATIO);
     const minHz = centerHz * (1 - SEARCH_RATIO);
     let strongestPeak: SpectralPeak | null = null;
     let totalAmplitude = 0;
-    for (; index < peaks.length && peaks[index].frequencyHz < maxHz; index++) {
-      const peak = peaks[index];
+    for (; peakIndex < peakCount; peakIndex++) {
+      const peak = peaks[peakIndex];
+      if (peak.frequencyHz >= maxHz) {
+        break;
+      }
       if (peak.frequencyHz > minHz) {
         totalAmplitude += peak.amplitude;
         if (
@@ -95,18 +106,17 @@ function measureFrame(
         }
       }
     }
-    frame.peaks.push(strongestPeak);
-    frame.totalAmplitudes.push(totalAmplitude);
+    strongestPeaks[index] = strongestPeak;
+    totalAmplitudes[index] = totalAmplitude;
     if (strongestPeak !== null) {
-      const weight = strongestPeak.amplitude * pitchWeights[harmonic - 1];
-      frame.amplitude += strongestPeak.amplitude;
-      frame.cents +=
-        weight * CENTS_PER_RATIO * (strongestPeak.frequencyHz / centerHz - 1);
+      const weight = strongestPeak.amplitude * pitchWeights[index];
+      amplitude += strongestPeak.amplitude;
+      deviationSum += weight * (strongestPeak.frequencyHz / centerHz - 1);
       weightSum += weight;
     }
   }
-  frame.cents /= weightSum || 1;
-  return frame;
+  const cents = (CENTS_PER_RATIO * deviationSum) / (weightSum || 1);
+  return { peaks: strongestPeaks, totalAmplitudes, amplitude, cents };
 }
 
 function getDeviation(
@@ -122,11 +132,12 @@ function summarizeHarmonic(
   frames: readonly HarmonicFrame[],
   harmonic: number,
   frequencyHz: number,
-  isolation: number,
+  otherFrequenciesHz: readonly number[],
 ): HarmonicStatistics {
   const centerHz = harmonic * frequencyHz;
   let amplitudeSum = 1e-12;
   let totalAmplitudeSum = 1e-12;
+  let deviationSumHz = 0;
   let prominenceSum = 0;
   let sharpnessSum = 0;
   let offsetSum = 0;
@@ -150,14 +161,17 @@ function summarizeHarmonic(
       );
       amplitudeSum += amplitude;
       totalAmplitudeSum += frame.totalAmplitudes[harmonic - 1];
+      deviationSumHz += amplitude * (peak.frequencyHz - centerHz);
       prominenceSum += peak.prominenceDb;
       sharpnessSum += amplitude * Math.min(1.3, peak.sharpness);
       offsetSum += amplitude * offsetCents;
       offsetSquareSum += amplitude * offsetCents * offsetCents;
     }
   }
+  const meanFrequencyHz = centerHz + deviationSumHz / amplitudeSum;
   return {
     harmonic,
+    frequencyHz: meanFrequencyHz,
     amplitude: amplitudeSum / frames.length,
     prominenceDb: prominenceSum / frames.length,
     sharpness: sharpnessSum / amplitudeSum,
@@ -165,7 +179,7 @@ function summarizeHarmonic(
     jitterCents: getDeviation(offsetSum, offsetSquareSum, amplitudeSum),
     fluctuation: getDeviation(shareSum, shareSquareSum, frames.length),
     splitRatio: Math.max(0, 1 - amplitudeSum / totalAmplitudeSum),
-    isolation,
+    isolation: getIsolation(meanFrequencyHz, otherFrequenciesHz),
   };
 }
 
@@ -178,12 +192,9 @@ export function measureHarmonicProfile(
   frequencyHz: number,
   otherFrequenciesHz: readonly number[],
 ): HarmonicProfile {
-  const isolations = Array.from({ length: HARMONIC_COUNT }, (_, index) =>
-    getIsolation((index + 1) * frequencyHz, otherFrequenciesHz),
-  );
   // A player an octave or a twelfth higher shares the multiples of 2 or 3, so they say little about this note's pitch.
-  const pitchWeights = isolations.map((isolation, index) => {
-    const harmonic = index + 1;
+  const pitchWeights = HARMONICS.map(harmonic => {
+    const isolation = getIsolation(harmonic * frequencyHz, otherFrequenciesHz);
     const share = harmonic % 2 === 0 ? 0.02 : harmonic % 3 === 0 ? 0.3 : 1;
     return isolation * share * Math.sqrt(harmonic);
   });
@@ -201,8 +212,19 @@ export function measureHarmonicProfile(
   }
   return {
     frames,
-    harmonics: isolations.map((isolation, index) =>
-      summarizeHarmonic(frames, index + 1, frequencyHz, isolation),
+    harmonics: HARMONICS.map(harmonic =>
+      summarizeHarmonic(frames, harmonic, frequencyHz, otherFrequenciesHz),
     ),
   };
+}
+
+/** Whether the note is in each of the recent frames, the oldest of which ends 300 ms ago. */
+export function isSustained({ frames }: HarmonicProfile): boolean {
+  const amplitudes = frames
+    .slice(0, RECENT_FRAME_COUNT)
+    .map(frame => frame.amplitude);
+  return (
+    Math.min(...amplitudes) >
+    SUSTAINED_AMPLITUDE_RATIO * Math.max(...amplitudes)
+  );
 }

@@ -5,6 +5,7 @@ import {
   getRelativeLevel,
 } from './featureScales';
 import {
+  getIsolation,
   RECENT_FRAME_COUNT,
   type HarmonicFrame,
   type HarmonicProfile,
@@ -73,6 +74,30 @@ export function getHarmonicFeatures(
       0,
     ),
     ...getIrregularityFeatures(harmonics),
+  ];
+}
+
+/**
+ * What would be left unexplained without this note, even if all the likely
+ * notes above it are played. A chord's harmonics often fit a missing
+ * fundamental below it, and then nothing is left.
+ */
+export function getExclusiveFeatures(
+  { harmonics }: HarmonicProfile,
+  otherFrequenciesHz: readonly number[],
+  maxAmplitude: number,
+): number[] {
+  const exclusiveAmplitudes = harmonics
+    .filter(
+      ({ frequencyHz }) => getIsolation(frequencyHz, otherFrequenciesHz) === 1,
+    )
+    .map(({ amplitude }) => amplitude)
+    .sort((first, second) => second - first);
+  return [
+    exclusiveAmplitudes.length,
+    ...[0, 1, 2].map(rank =>
+      getRelativeLevel(exclusiveAmplitudes[rank] ?? 0, maxAmplitude),
+    ),
   ];
 }
 

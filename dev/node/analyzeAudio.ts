@@ -3,12 +3,23 @@ import {
   type AnalysisFrame,
   type AnalysisOptions,
 } from '../../analysis/AnalysisFrame';
+import type { Calibration } from '../../analysis/Calibration';
 import type { ChordReading } from '../../domain/ChordReading';
 import { DEFAULT_SETTINGS } from '../../domain/Settings';
 import { createChordReading } from '../../services/createChordReading';
-import type { NoteDetector } from '../../services/NoteDetector';
+import type { DetectorStatus, NoteDetector } from '../../services/NoteDetector';
 import { TunerController } from '../../services/TunerController';
 import type { Signal } from '../signals/Signal';
+
+/** A status listener that makes `loadDetector` or `waitForDetector` reject, since a command cannot go on without the model. */
+export function throwIfUnavailable(
+  status: DetectorStatus,
+  cause?: unknown,
+): void {
+  if (status === 'unavailable') {
+    throw new Error(`The note detector is unavailable: ${String(cause)}`);
+  }
+}
 
 /**
  * Feeds consecutive pieces of one recording through a new TunerController, and
@@ -19,15 +30,17 @@ export async function* analyzeAudio(
   signals: Iterable<Signal>,
   noteDetector: NoteDetector,
   options: AnalysisOptions,
+  calibration?: Calibration,
 ): AsyncGenerator<ChordReading> {
   const frames: AnalysisFrame[] = [];
-  let isDetectorUnavailable = false;
-  const controller = new TunerController(noteDetector, {
-    onFrame: frame => frames.push(frame),
-    onDetectorStatusChange: status => {
-      isDetectorUnavailable = status === 'unavailable';
+  const controller = new TunerController(
+    noteDetector,
+    {
+      onFrame: frame => frames.push(frame),
+      onDetectorStatusChange: throwIfUnavailable,
     },
-  });
+    calibration,
+  );
   const readingOptions = {
     referenceHz: options.referenceHz,
     seventhTarget: DEFAULT_SETTINGS.seventhTarget,
@@ -42,9 +55,6 @@ export async function* analyzeAudio(
       const stepSamples = samples.subarray(offset, offset + stepLength);
       controller.processSamples(stepSamples, sampleRateHz);
       await controller.waitForDetector();
-      if (isDetectorUnavailable) {
-        throw new Error('The note detector is unavailable');
-      }
       for (const frame of frames.splice(0)) {
         yield createChordReading(frame, readingOptions);
       }

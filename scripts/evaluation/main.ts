@@ -1,6 +1,5 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { analyzeAudio } from '../../dev/node/analyzeAudio';
 import {
   resolveUserPath,
   runCommand,
@@ -8,13 +7,11 @@ import {
   withFileContext,
 } from '../../dev/node/commandLine';
 import { NodeNoteDetector } from '../../dev/node/NodeNoteDetector';
-import { readWavChunks } from '../../dev/node/readWavChunks';
-import type { ChordReading } from '../../domain/ChordReading';
-import { DEFAULT_SETTINGS } from '../../domain/Settings';
 import { createReport } from './createReport';
 import { printReport, printWorstClips } from './printReport';
 import { MANIFEST_FILE_NAME, readManifest, type Clip } from './readManifest';
-import { scoreClip, type ClipScore } from './scoreClip';
+import type { ClipScore } from './scoreClip';
+import { scoreClipFile } from './scoreClipFile';
 
 const USAGE =
   'Usage: npm run evaluate -- CORPUS_DIRECTORY [--group NAME] [--worst COUNT] [--json]';
@@ -26,27 +23,11 @@ async function scoreClips(
   const noteDetector = new NodeNoteDetector();
   await noteDetector.loadModel();
 
-  async function analyzeClip(clip: Clip): Promise<ChordReading[]> {
-    const chunks = readWavChunks(path.resolve(corpusDirectory, clip.file));
-    const options = {
-      referenceHz: clip.referenceHz,
-      sensitivity: DEFAULT_SETTINGS.sensitivity,
-    };
-    const readings: ChordReading[] = [];
-    for await (const reading of analyzeAudio(chunks, noteDetector, options)) {
-      readings.push(reading);
-    }
-    return readings;
-  }
-
   const scores: ClipScore[] = [];
   const progressBar = startProgressBar(`${clips.length} clips`, clips.length);
   try {
     for (const clip of clips) {
-      const readings = await withFileContext(clip.file, () =>
-        analyzeClip(clip),
-      );
-      scores.push(scoreClip(clip, readings));
+      scores.push(await scoreClipFile(corpusDirectory, clip, noteDetector));
       progressBar.increment();
     }
   } finally {

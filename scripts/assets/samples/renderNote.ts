@@ -4,18 +4,18 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Signal } from '../../../dev/signals/Signal';
 
-const SOUND_FONT_PATH =
+const DEFAULT_SOUND_FONT_PATH =
   process.env.SOUND_FONT_PATH ?? '/usr/share/sounds/sf2/FluidR3_GM.sf2';
 const RENDER_RATE_HZ = 44100;
-const VELOCITY = 84;
+const DEFAULT_VELOCITY = 84;
 /** At one tick a beat and the default 120 beats a minute, this is 8 s. */
 const DURATION_TICKS = 16;
 
 /** A Standard MIDI File, format 0, that holds one note. */
-function createMidiFile(midi: number, program: number): Buffer {
+function createMidiFile(midi: number, program: number, velocity: number): Buffer {
   const events = [
     ...[0, 0xc0, program], // Program change
-    ...[0, 0x90, midi, VELOCITY], // Note on
+    ...[0, 0x90, midi, velocity], // Note on
     ...[DURATION_TICKS, 0x80, midi, 0], // Note off
     ...[0, 0xff, 0x2f, 0], // End of track
   ];
@@ -28,22 +28,24 @@ function createMidiFile(midi: number, program: number): Buffer {
 }
 
 /** Renders one held note of a General MIDI program, without reverb or chorus. */
-export function renderNote(midi: number, program: number): Signal {
+export function renderNote(midi: number, program: number, {soundFontPath = DEFAULT_SOUND_FONT_PATH, velocity = DEFAULT_VELOCITY} = {}): Signal {
   const directory = mkdtempSync(path.join(tmpdir(), 'purethird-samples-'));
   const midiPath = path.join(directory, 'note.mid');
   const audioPath = path.join(directory, 'note.raw');
   try {
-    writeFileSync(midiPath, createMidiFile(midi, program));
+    writeFileSync(midiPath, createMidiFile(midi, program, velocity));
     execFileSync('fluidsynth', [
       '--no-shell',
       '--no-midi-in',
+      '-o',
+      'synth.dynamic-sample-loading=1',
       '--reverb=0',
       '--chorus=0',
       `--sample-rate=${RENDER_RATE_HZ}`,
       '--audio-file-type=raw',
       '--audio-file-format=float',
       `--fast-render=${audioPath}`,
-      SOUND_FONT_PATH,
+      soundFontPath,
       midiPath,
     ]);
     const stereo = new Float32Array(new Uint8Array(readFileSync(audioPath)).buffer);

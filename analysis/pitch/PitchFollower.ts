@@ -1,9 +1,12 @@
-import { FRAME_INTERVAL_MS } from './AnalysisFrame';
-import { appendBounded } from './appendBounded';
-import { estimateCents, type PartialPeak } from './finePitch';
+import { FRAME_INTERVAL_MS } from '../AnalysisFrame';
+import { appendBounded } from '../appendBounded';
+import type { PartialPeak } from './partialPeaks';
+import {
+  PartialPool,
+  POOLED_FRAME_COUNT,
+  type PartialScorer,
+} from './PartialPool';
 
-/** 200 ms, about one vibrato cycle. */
-const POOLED_FRAME_COUNT = 4;
 const SMOOTHING_FACTOR = 0.3;
 
 const STABILITY_FRAME_COUNT = 500 / FRAME_INTERVAL_MS + 1;
@@ -23,8 +26,13 @@ export class PitchFollower {
   /** Time since the last frame in which the note had a peak. */
   silenceMs = 0;
   private recentAmplitude = 0;
-  private readonly partialLists: PartialPeak[][] = [];
+  private measuredFrameCount = 0;
+  private readonly pool: PartialPool;
   private readonly centsHistory: number[] = [];
+
+  constructor(scorePartial: PartialScorer) {
+    this.pool = new PartialPool(scorePartial);
+  }
 
   addFrame(partials: PartialPeak[]): void {
     let amplitude = 0;
@@ -46,11 +54,10 @@ export class PitchFollower {
     }
     this.silenceMs = 0;
 
-    const isPoolFull = this.partialLists.length === POOLED_FRAME_COUNT;
-    appendBounded(this.partialLists, partials, POOLED_FRAME_COUNT);
-    const cents = estimateCents(this.partialLists.flat());
+    this.measuredFrameCount++;
+    const cents = this.pool.addFrame(partials);
     // The moving average is seeded with the first estimate that spans a vibrato cycle.
-    if (this.cents === null || !isPoolFull) {
+    if (this.cents === null || this.measuredFrameCount <= POOLED_FRAME_COUNT) {
       this.cents = cents;
       return;
     }

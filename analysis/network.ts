@@ -7,27 +7,31 @@ export interface NetworkWeights {
 }
 
 /**
- * Returns the log-odds that a candidate with these features is a played note.
+ * Evaluates the network. The result is a logarithm: of odds, or of a weight.
  *
  * @param hiddenOutputs Receives each hidden unit's output, which training needs.
  */
-export function computeLogit(
+export function evaluateNetwork(
   { hiddenWeights, hiddenBiases, outputWeights }: NetworkWeights,
   features: ArrayLike<number>,
-  hiddenOutputs: number[] = [],
+  hiddenOutputs?: number[],
 ): number {
+  const unitCount = hiddenWeights.length;
   const featureCount = features.length;
-  let logit = 0;
-  for (let unitIndex = 0; unitIndex < hiddenWeights.length; unitIndex++) {
+  let output = 0;
+  for (let unitIndex = 0; unitIndex < unitCount; unitIndex++) {
     const unitWeights = hiddenWeights[unitIndex];
     let sum = hiddenBiases[unitIndex];
     for (let index = 0; index < featureCount; index++) {
       sum += unitWeights[index] * features[index];
     }
-    hiddenOutputs[unitIndex] = sum > 0 ? sum : 0;
-    logit += outputWeights[unitIndex] * hiddenOutputs[unitIndex];
+    const unitOutput = sum > 0 ? sum : 0;
+    output += outputWeights[unitIndex] * unitOutput;
+    if (hiddenOutputs !== undefined) {
+      hiddenOutputs[unitIndex] = unitOutput;
+    }
   }
-  return logit;
+  return output;
 }
 
 export function convertLogitToProbability(logit: number): number {
