@@ -2,7 +2,7 @@ import { appendBounded } from './appendBounded';
 
 const MAX_CHANGES_PER_SECOND = 3;
 /** The hint stays until the notes have not changed for this long: one window of a fast passage can repeat the last. */
-const HOLD_MS = 600;
+const HOLD_MS = 800;
 
 /** Tells when the notes change too often to be tuned. */
 export class NoteChangeCounter {

@@ -13,7 +13,7 @@ const MIN_PRESENCE_MS = 300;
 const MAX_ABSENCE_MS = 400;
 
 /** A shown note stays active down to this fraction of the threshold, so that a borderline one does not flicker. */
-const RELEASE_RATIO = 0.7;
+const RELEASE_RATIO = 0.9;
 /** A note this certain needs no second window if the spectrum shows that it has already lasted MIN_PRESENCE_MS. */
 const CERTAIN_CONFIDENCE = 0.95;
 

@@ -1,6 +1,7 @@
 import { appendBounded } from '../appendBounded';
 import { convertLogitToProbability } from '../network';
 import type { SpectralPeak } from '../spectralPeaks';
+import { discountLoneOvertones } from './discountLoneOvertones';
 import { findCandidates, type Candidate } from './findCandidates';
 import type { ActivationSummary } from './summarizeActivations';
 
@@ -58,35 +59,42 @@ export class ConfidenceEstimator {
     const peakLists = this.peakHistory
       .filter((_, index) => index % FRAME_STRIDE === 0)
       .reverse();
-    const previousLogits = this.logitsByMidi;
-    this.logitsByMidi = new Map();
-    return findCandidates(
+    const candidates = findCandidates(
       this.summaries,
       peakLists,
       referenceHz,
       isClipping,
-    ).map(candidate => {
-      const { midi, cents, isSustained } = candidate;
+    );
+    const scoredCandidates = candidates.map(candidate => {
       const windowLogit = this.scorer(candidate);
-      const previousLogit = previousLogits.get(midi) ?? windowLogit;
-      const logit =
-        previousLogit + LOGIT_SMOOTHING_FACTOR * (windowLogit - previousLogit);
-      // The evidence on a note's attack says little about the held note.
-      if (isSustained) {
-        this.logitsByMidi.set(
+      const previousLogit =
+        this.logitsByMidi.get(candidate.midi) ?? windowLogit;
+      return {
+        ...candidate,
+        logit:
+          previousLogit +
+          LOGIT_SMOOTHING_FACTOR * (windowLogit - previousLogit),
+      };
+    });
+    // The evidence on a note's attack says little about the held note, so it is not remembered.
+    this.logitsByMidi = new Map(
+      scoredCandidates
+        .filter(({ isSustained }) => isSustained)
+        .map(({ midi, logit }) => [
           midi,
           Math.max(
             -MAX_REMEMBERED_LOGIT,
             Math.min(MAX_REMEMBERED_LOGIT, logit),
           ),
-        );
-      }
-      return {
+        ]),
+    );
+    return discountLoneOvertones(scoredCandidates).map(
+      ({ midi, cents, isSustained, logit }) => ({
         midi,
         cents,
         isSustained,
         confidence: convertLogitToProbability(logit),
-      };
-    });
+      }),
+    );
   }
 }

@@ -2,7 +2,11 @@ import { getEqualFrequencyHz } from '../../music/temperament';
 import { LOWEST_MIDI, PITCH_COUNT } from '../modelGeometry';
 import { estimatePitch } from '../pitch/estimatePitch';
 import { findPartialPeaks } from '../pitch/partialPeaks';
-import type { SpectralPeak } from '../spectralPeaks';
+import {
+  findStrongestPeak,
+  getMaxAmplitude,
+  type SpectralPeak,
+} from '../spectralPeaks';
 import type { RecentActivations } from './activationFeatures';
 
 /** Just above a silent note's activation: doubled notes and weak fundamentals score little more. */
@@ -11,6 +15,11 @@ const MIN_CANDIDATE_ACTIVATION = 0.13;
 const MIN_LIKELY_ACTIVATION = 0.3;
 /** Bounds the work per window. A ten-note chord and its strongest overtones fit. */
 const MAX_CANDIDATE_COUNT = 18;
+
+/** Difference tones of a clipped chord stay about 15 dB or more below its notes. */
+const MAX_DISTORTION_RATIO = 0.2;
+/** ±60¢. */
+const FUNDAMENTAL_SEARCH_RATIO = 0.035;
 
 /** Semitones from a note up to its harmonics 2, 3, 4 and 5. */
 export const OVERTONE_INTERVALS = [12, 19, 24, 28];
@@ -46,6 +55,23 @@ export function selectActivePitches({
     .sort((first, second) => second.activation - first.activation)
     .slice(0, MAX_CANDIDATE_COUNT)
     .sort((first, second) => first.midi - second.midi);
+}
+
+/** Clipping adds difference tones, which look like a bass note with the whole chord as its overtones. */
+export function removeDistortionProducts(
+  pitches: readonly ActivePitch[],
+  peaks: readonly SpectralPeak[],
+  referenceHz: number,
+): ActivePitch[] {
+  const maxDistortionAmplitude = MAX_DISTORTION_RATIO * getMaxAmplitude(peaks);
+  return pitches.filter(({ midi }) => {
+    const peak = findStrongestPeak(
+      peaks,
+      getEqualFrequencyHz(midi, referenceHz),
+      FUNDAMENTAL_SEARCH_RATIO,
+    );
+    return peak !== null && peak.amplitude > maxDistortionAmplitude;
+  });
 }
 
 /** Lists the likely notes other than `midi`. A semitone neighbour is left out, because it may be the same note. */

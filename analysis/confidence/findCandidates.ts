@@ -9,6 +9,7 @@ import {
   getUnrelatedFrequenciesHz,
   measurePitches,
   OVERTONE_INTERVALS,
+  removeDistortionProducts,
   selectActivePitches,
   type MeasuredPitch,
   type PeakLists,
@@ -95,7 +96,6 @@ function compareWithLowerPitch(
  *
  * @param summaries The last second of detector windows, oldest first.
  * @param peakLists Frames at regular intervals over about that time, newest first.
- * @param isClipping Clipping adds difference tones, which look like low notes.
  */
 export function findCandidates(
   summaries: readonly ActivationSummary[],
@@ -108,8 +108,11 @@ export function findCandidates(
   const frameAmplitudes = recentPeakLists.map(getMaxAmplitude);
   const maxAmplitude = Math.max(...frameAmplitudes);
 
+  const activePitches = selectActivePitches(activations);
   const measuredPitches = measurePitches(
-    selectActivePitches(activations),
+    isClipping
+      ? removeDistortionProducts(activePitches, peakLists[0], referenceHz)
+      : activePitches,
     recentPeakLists,
     referenceHz,
   );

@@ -10,9 +10,10 @@ export interface ConfidenceSample extends TrainingSample {
 
 /** Minimises the cross-entropy, so that the output is a calibrated probability. */
 export const CONFIDENCE_TASK: TrainingTask<ConfidenceSample> = {
-  hiddenUnitCount: 32,
-  epochCount: 10,
+  hiddenUnitCount: 40,
+  epochCount: 6,
   batchSize: 256,
+  featureNoise: 0.2,
   getRowCount: () => 1,
   getOutputGradients: ({ isPlayed }, [logit]) => [
     convertLogitToProbability(logit) - Number(isPlayed),

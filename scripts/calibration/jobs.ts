@@ -7,6 +7,7 @@ import {
   type CalibrationWeights,
 } from '../../analysis/Calibration';
 import { NodeNoteDetector } from '../../dev/node/NodeNoteDetector';
+import { PROJECT_DIRECTORY } from '../../dev/node/projectDirectory';
 import type { Clip } from '../evaluation/readManifest';
 import type { ClipScore } from '../evaluation/scoreClip';
 import { scoreClipFile } from '../evaluation/scoreClipFile';
@@ -17,25 +18,22 @@ import { PITCH_TASK } from './pitchTask';
 import { recordExample, type RecordedExample } from './recordExample';
 import { trainNetwork } from './trainNetwork';
 
-const BATCH_EXAMPLE_COUNT = 100;
-const BATCH_DIRECTORY = path.resolve(__dirname, '../../build/calibration');
+const BATCH_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/calibration');
 
 const noteDetector = new NodeNoteDetector();
 
 /** Returns the path of a file that holds the batch's RecordedExample list. */
 export async function recordBatch(
   corpus: Corpus,
-  batchIndex: number,
+  firstExampleIndex: number,
+  exampleCount: number,
 ): Promise<string> {
   const recordings: RecordedExample[] = [];
-  for (let index = 0; index < BATCH_EXAMPLE_COUNT; index++) {
-    const example = createExample(
-      batchIndex * BATCH_EXAMPLE_COUNT + index,
-      corpus,
-    );
+  for (let index = 0; index < exampleCount; index++) {
+    const example = createExample(firstExampleIndex + index, corpus);
     recordings.push(await recordExample(example, noteDetector));
   }
-  const batchPath = path.join(BATCH_DIRECTORY, `${batchIndex}.bin`);
+  const batchPath = path.join(BATCH_DIRECTORY, `${firstExampleIndex}.bin`);
   mkdirSync(BATCH_DIRECTORY, { recursive: true });
   writeFileSync(batchPath, serialize(recordings));
   return batchPath;

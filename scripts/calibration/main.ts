@@ -13,6 +13,7 @@ import {
 import { createReport } from '../evaluation/createReport';
 import { printReport } from '../evaluation/printReport';
 import { MANIFEST_FILE_NAME, readManifest } from '../evaluation/readManifest';
+import { EXAMPLE_COUNT } from './examples/createExample';
 import { SOUND_FONT_PATHS } from './examples/soundFontNotes';
 import type * as jobs from './jobs';
 import { splitByClip, splitByEnsemble } from './splitFolds';
@@ -24,8 +25,8 @@ const WEIGHTS_PATH = path.resolve(
   '../../analysis/calibratedWeights.json',
 );
 
-const BATCH_COUNT = 100;
-/** Each worker holds about 1.5 GB while it trains. */
+const BATCH_EXAMPLE_COUNT = 100;
+/** Each worker holds about 2.5 GB while it trains. */
 const MAX_WORKER_COUNT = 4;
 const WEIGHT_DIGIT_COUNT = 6;
 
@@ -79,8 +80,14 @@ runCommand('calibrate', async () => {
   try {
     const batchPaths = await awaitWithProgress(
       'recording examples',
-      Array.from({ length: BATCH_COUNT }, (_, batchIndex) =>
-        workers.recordBatch({ directory, clips }, batchIndex),
+      Array.from(
+        { length: EXAMPLE_COUNT / BATCH_EXAMPLE_COUNT },
+        (_, batchIndex) =>
+          workers.recordBatch(
+            { directory, clips },
+            batchIndex * BATCH_EXAMPLE_COUNT,
+            BATCH_EXAMPLE_COUNT,
+          ),
       ),
     );
     const [weights] = await awaitWithProgress('training', [

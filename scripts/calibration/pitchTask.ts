@@ -35,6 +35,7 @@ export const PITCH_TASK: TrainingTask<PitchSample> = {
   hiddenUnitCount: 10,
   epochCount: 8,
   batchSize: 32,
+  featureNoise: 0,
   getRowCount: sample => sample.errorsCents.length,
   getOutputGradients: ({ errorsCents, priorWeights }, outputs) => {
     const partials = outputs.map((output, index) => ({

@@ -14,6 +14,8 @@ import {
 import type { Example } from './examples/Example';
 import { createPitchSamples, type PitchSample } from './pitchTask';
 
+const REJECTION_LOGIT = -100;
+
 export interface RecordedExample {
   sourceFiles: string[];
   confidenceSamples: ConfidenceSample[];
@@ -40,7 +42,7 @@ export async function recordExample(
         confidenceSamples.push(
           ...createConfidenceSamples(candidate, example.notes, timeMs),
         );
-        return -Infinity;
+        return REJECTION_LOGIT;
       },
       scorePartial: () => 0,
     },

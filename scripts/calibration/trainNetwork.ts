@@ -10,6 +10,8 @@ export interface TrainingTask<Sample> {
   hiddenUnitCount: number;
   epochCount: number;
   batchSize: number;
+  /** The bound of uniform noise added to each feature, in standard deviations. It keeps the network from learning recordings by rote. */
+  featureNoise: number;
   getRowCount(sample: Sample): number;
   /** Returns the derivative of the sample's loss with respect to the output for each row. */
   getOutputGradients(sample: Sample, outputs: number[]): number[];
@@ -139,6 +141,7 @@ export function trainNetwork<Sample extends TrainingSample>(
   );
   const gradient = createWeights(task.hiddenUnitCount, featureCount, () => 0);
   const applyGradient = createOptimizer(weights, gradient);
+  const { featureNoise } = task;
   const rowBuffers: RowBuffer[] = [];
 
   const evaluateRow = (sample: Sample, rowIndex: number): number => {
@@ -151,6 +154,9 @@ export function trainNetwork<Sample extends TrainingSample>(
       features[index] =
         (sample.features[rowIndex * featureCount + index] - means[index]) /
         deviations[index];
+      if (featureNoise > 0) {
+        features[index] += random.drawUniform(-featureNoise, featureNoise);
+      }
     }
     return evaluateNetwork(weights, features, hiddenOutputs);
   };

@@ -95,8 +95,16 @@ export function createCorpusVariant(random: Random, corpus: Corpus): Example {
   return { ...example, signal: simulateMicrophone(signal, random) };
 }
 
-/** A corpus clip with a real single note added on one of its overtones, or with its notes on that note's. */
-export function createCorpusDoubling(random: Random, corpus: Corpus): Example {
+/**
+ * Two corpus clips, transposed so that a note of one lies on an overtone of a note of the other.
+ *
+ * @param maxAddedNoteCount Limits the size of the second clip.
+ */
+export function createCorpusDoubling(
+  random: Random,
+  corpus: Corpus,
+  maxAddedNoteCount: number = 1,
+): Example {
   const baseClip = random.drawItem(
     corpus.clips.filter(({ notes }) => notes.length > 0 && notes.length <= 4),
   );
@@ -111,7 +119,8 @@ export function createCorpusDoubling(random: Random, corpus: Corpus): Example {
     random.drawItem(DOUBLING_INTERVALS) * random.drawItem([1, 1, -1]);
   const addedClips = corpus.clips.filter(
     ({ notes }) =>
-      notes.length === 1 &&
+      notes.length > 0 &&
+      notes.length <= maxAddedNoteCount &&
       Math.abs(notes[0].midi - midi) <= MAX_TRANSPOSITION_SEMITONES,
   );
   if (addedClips.length === 0) {
@@ -129,7 +138,10 @@ export function createCorpusDoubling(random: Random, corpus: Corpus): Example {
       addRoomModes(base.signal, random),
       -30 + 10 * Math.log10(base.notes.length),
     ),
-    setLevel(addRoomModes(added.signal, random), random.drawUniform(-36, -24)),
+    setLevel(
+      addRoomModes(added.signal, random),
+      random.drawUniform(-36, -24) + 10 * Math.log10(added.notes.length),
+    ),
   );
   const sampleCount = Math.min(
     base.signal.samples.length,

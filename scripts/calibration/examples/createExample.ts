@@ -13,7 +13,12 @@ import {
 
 type ExampleFactory = (random: Random, corpus: Corpus) => Example;
 
-/** Repeated in proportion to each kind's share of the examples. */
+export const EXAMPLE_COUNT = 14000;
+/** The examples beyond these are dense chords of real players, where most errors occur. */
+const VARIED_EXAMPLE_COUNT = 10000;
+const MAX_ADDED_NOTE_COUNT = 3;
+
+/** Repeated in proportion to each kind's share of the varied examples. */
 const EXAMPLE_FACTORIES: ExampleFactory[] = [
   ...Array(5).fill(createCorpusVariant),
   ...Array(2).fill(createCorpusDoubling),
@@ -25,6 +30,9 @@ const EXAMPLE_FACTORIES: ExampleFactory[] = [
 /** The result depends only on exampleIndex and the corpus, so processes can share the work. */
 export function createExample(exampleIndex: number, corpus: Corpus): Example {
   const random = new Random(exampleIndex * 7919 + 1);
+  if (exampleIndex >= VARIED_EXAMPLE_COUNT) {
+    return createCorpusDoubling(random, corpus, MAX_ADDED_NOTE_COUNT);
+  }
   return EXAMPLE_FACTORIES[exampleIndex % EXAMPLE_FACTORIES.length](
     random,
     corpus,
