@@ -15,6 +15,8 @@ import {
 import type { ColorName } from '../../theme';
 
 const LEGEND_VALUE_SIZE = 17;
+/** Keeps the target label on one line at 360 dp. */
+const EXAMPLE_BAR_SCALE = 0.9;
 
 /** An equal-tempered D in B♭ major. It has the default notation, which the text refers to. */
 const EXAMPLE_BAR_VALUES = getTunerBarValues(
@@ -32,7 +34,11 @@ const EXAMPLE_BAR_VALUES = getTunerBarValues(
 export function BarSection(): ReactElement {
   return (
     <Section title="Reading a bar">
-      <ExampleBar layout="expanded" {...EXAMPLE_BAR_VALUES} />
+      <ExampleBar
+        layout="expanded"
+        scale={EXAMPLE_BAR_SCALE}
+        {...EXAMPLE_BAR_VALUES}
+      />
       <Panel $gap="md">
         <AppText $variant="caption">
           This D is the third of the chord. An ordinary tuner would call it in
