@@ -46,7 +46,7 @@ export function Needle({
 
   const transforms = useMemo(() => {
     const inputRange = [-MAX_TRACK_CENTS, targetCents, MAX_TRACK_CENTS];
-    function interpolate(
+    function interpolateCents(
       getOutput: (cents: number) => number,
     ): Animated.AnimatedInterpolation<number> {
       return animatedCents.interpolate({
@@ -59,14 +59,14 @@ export function Needle({
       return Math.max(MIN_SPAN_SCALE, spanWidth / SPAN_BASE_WIDTH);
     }
     return {
-      needle: [{ translateX: interpolate(cents => cents * centWidth) }],
+      needle: [{ translateX: interpolateCents(cents => cents * centWidth) }],
       span: [
         {
-          translateX: interpolate(
+          translateX: interpolateCents(
             cents => ((cents + targetCents) / 2) * centWidth,
           ),
         },
-        { scaleX: interpolate(getSpanScale) },
+        { scaleX: interpolateCents(getSpanScale) },
       ],
     };
   }, [animatedCents, targetCents, centWidth]);

@@ -26,7 +26,7 @@ export function createTones(notation: string, properties: Partial<Tone> = {}) {
   }));
 }
 
-export function synthesize(
+export function synthesizeTones(
   tones: Tone[],
   options: Partial<SynthesisOptions> = {},
 ) {

@@ -8,7 +8,7 @@ import {
   getReadingsFrom,
   listChordNames,
   listNoteSets,
-  synthesize,
+  synthesizeTones,
 } from './analyzeSignal';
 
 /** Times spread over one hop of the detector. */
@@ -17,11 +17,13 @@ const CHANGE_TIMES_MS = [2000, 2080, 2210];
 test.each(['A4', 'D3', 'F5'])(
   'a glide of 40¢ in 500 ms on %s is unstable',
   async name => {
-    const cents = timeMs =>
+    const getCents = timeMs =>
       -20 + 40 * Math.min(1, Math.max(0, (timeMs - 2000) / 500));
 
     const readings = await analyzeSignal(
-      synthesize(createTones(name, { cents }), { durationMs: 2700 }),
+      synthesizeTones(createTones(name, { cents: getCents }), {
+        durationMs: 2700,
+      }),
     );
 
     expect(readings.at(-1).isUnstable).toBe(true);
@@ -37,7 +39,7 @@ test.each([
   async (firstMidi, durationMs) => {
     const degrees = [0, 2, 4, 5, 7, 9, 11, 12, 11, 9, 7, 5, 4, 2];
     const notes = [...degrees, ...degrees].map(degree =>
-      synthesize(
+      synthesizeTones(
         [
           {
             midi: firstMidi + degree,
@@ -66,7 +68,9 @@ test.each(['B♭3 D4 F4', 'C3 G3 E4'])(
       levelDb: timeMs => -24 - (20 * timeMs) / durationMs,
     });
 
-    const readings = await analyzeHeldSignal(synthesize(tones, { durationMs }));
+    const readings = await analyzeHeldSignal(
+      synthesizeTones(tones, { durationMs }),
+    );
 
     expect(listNoteSets(readings)).toEqual([notation]);
   },
@@ -76,7 +80,9 @@ describe.each(CHANGE_TIMES_MS)('at %d ms', changeMs => {
   test.each(['B♭3 D4 F4', 'D3 A3 F4'])(
     'a 200 ms gap in %s causes no dropout',
     async notation => {
-      const chord = synthesize(createTones(notation), { durationMs: changeMs });
+      const chord = synthesizeTones(createTones(notation), {
+        durationMs: changeMs,
+      });
 
       const readings = await analyzeHeldSignal(
         concatenateSignals(chord, createSilence(200), chord),
@@ -97,7 +103,9 @@ describe.each(CHANGE_TIMES_MS)('at %d ms', changeMs => {
       });
 
       const readings = await analyzeSignal(
-        synthesize([...createTones(heldNotation), third], { durationMs: 3500 }),
+        synthesizeTones([...createTones(heldNotation), third], {
+          durationMs: 3500,
+        }),
       );
 
       expect(
@@ -118,8 +126,8 @@ describe.each(CHANGE_TIMES_MS)('at %d ms', changeMs => {
     '%s changes to %s and is named within 1.2 s',
     async (firstNotation, secondNotation, expectedName) => {
       const signal = concatenateSignals(
-        synthesize(createTones(firstNotation), { durationMs: changeMs }),
-        synthesize(createTones(secondNotation), { durationMs: 2000 }),
+        synthesizeTones(createTones(firstNotation), { durationMs: changeMs }),
+        synthesizeTones(createTones(secondNotation), { durationMs: 2000 }),
       );
 
       const readings = await analyzeSignal(signal);
@@ -131,7 +139,7 @@ describe.each(CHANGE_TIMES_MS)('at %d ms', changeMs => {
   );
 
   test('all notes stop and the bars are gone within 1 s', async () => {
-    const chord = synthesize(createTones('B♭3 D4 F4'), {
+    const chord = synthesizeTones(createTones('B♭3 D4 F4'), {
       durationMs: changeMs,
     });
 

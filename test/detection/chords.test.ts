@@ -9,7 +9,7 @@ import {
   getMaxErrorCents,
   listChordNames,
   listNoteSets,
-  synthesize,
+  synthesizeTones,
 } from './analyzeSignal';
 
 describe('a player on the overtone of a lower note', () => {
@@ -26,7 +26,7 @@ describe('a player on the overtone of a lower note', () => {
         ...createTones(highName, { cents }),
       ];
 
-      const readings = await analyzeHeldSignal(synthesize(tones));
+      const readings = await analyzeHeldSignal(synthesizeTones(tones));
 
       expect(listNoteSets(readings)).toEqual([`${lowName} ${highName}`]);
       expect(getMaxErrorCents(readings, tones[0].midi, 0)).toBeLessThan(3);
@@ -46,13 +46,13 @@ describe('a player on the overtone of a lower note', () => {
     ];
 
     test('reads within 3¢', async () => {
-      const readings = await analyzeHeldSignal(synthesize(tones));
+      const readings = await analyzeHeldSignal(synthesizeTones(tones));
 
       expect(getMaxErrorCents(readings, tones[1].midi, cents)).toBeLessThan(3);
     });
 
     test('is never green', async () => {
-      const readings = await analyzeSignal(synthesize(tones));
+      const readings = await analyzeSignal(synthesizeTones(tones));
 
       const offTargets = readings.flatMap(({ notes }) =>
         notes
@@ -74,7 +74,7 @@ describe.each([430, 450])('at A4 = %d', referenceHz => {
     'the just triad %s has its name and one bar per note',
     async (notation, expectedNotes, expectedName) => {
       const readings = await analyzeHeldSignal(
-        synthesize(createTones(notation), { referenceHz }),
+        synthesizeTones(createTones(notation), { referenceHz }),
         { referenceHz },
       );
 
@@ -87,7 +87,7 @@ describe.each([430, 450])('at A4 = %d', referenceHz => {
 describe.each(['B♭3 D4 F4', 'C3 E♭3 G3', 'F3 C4 E♭4 A4'])(
   'the chord %s',
   notation => {
-    const signal = synthesize(createTones(notation));
+    const signal = synthesizeTones(createTones(notation));
 
     test.each([-20, -62])(
       'has the same notes at %d dBFS in 16 bits',
@@ -125,7 +125,9 @@ test.each([
   ['F3+12 A3-1.7 C4+14', 'Whole group sharp ≈ +12¢'],
   ['E♭4-12 G4-25.7 B♭4-10', 'Whole group flat ≈ −12¢'],
 ])('the pure triad %s shows "%s"', async (notation, expectedHint) => {
-  const readings = await analyzeHeldSignal(synthesize(createTones(notation)));
+  const readings = await analyzeHeldSignal(
+    synthesizeTones(createTones(notation)),
+  );
 
   const hints = new Set(
     readings.map(reading => formatHint(reading, false, 'C')?.text),
@@ -141,7 +143,7 @@ describe.each([
   let readings;
   beforeAll(async () => {
     readings = await analyzeHeldSignal(
-      synthesize(createTones(notation, { levelDb: -30 })),
+      synthesizeTones(createTones(notation, { levelDb: -30 })),
     );
   });
 
@@ -162,10 +164,12 @@ test.each([16000, 24000, 44100, 48000])(
     const tones = createTones('B♭3+4 D4-9 F4-6');
     const getRandom = createRandom(sampleRateHz);
     const getChunkLength = () => 1 + Math.floor(getRandom() * 4000);
-    const expectedNotes = (await analyzeSignal(synthesize(tones))).at(-1).notes;
+    const expectedNotes = (await analyzeSignal(synthesizeTones(tones))).at(
+      -1,
+    ).notes;
 
     const readings = await analyzeHeldSignal(
-      synthesize(tones, { sampleRateHz }),
+      synthesizeTones(tones, { sampleRateHz }),
       { getChunkLength },
     );
 

@@ -12,7 +12,7 @@ import {
   analyzeSignal,
   createTones,
   listNoteSets,
-  synthesize,
+  synthesizeTones,
 } from './analyzeSignal';
 
 const DURATION_MS = 4000;
@@ -23,7 +23,7 @@ const HUM_AMPLITUDES = {
 };
 
 function createHum(mainsHz, partialAmplitudes, levelDb) {
-  return synthesize([{ midi: 69, partialAmplitudes, levelDb }], {
+  return synthesizeTones([{ midi: 69, partialAmplitudes, levelDb }], {
     referenceHz: mainsHz,
     durationMs: DURATION_MS,
   });
@@ -47,7 +47,7 @@ describe.each([50, 60, 49.97, 60.03])('mains hum at %d Hz', mainsHz => {
 
   test('adds no bar to a chord', async () => {
     const hum = createHum(mainsHz, HUM_AMPLITUDES['a falling series'], -32);
-    const chord = synthesize(createTones('B♭3 D4 F4'), {
+    const chord = synthesizeTones(createTones('B♭3 D4 F4'), {
       durationMs: DURATION_MS,
     });
 

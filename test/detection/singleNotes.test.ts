@@ -7,7 +7,7 @@ import {
   getMaxErrorCents,
   getReadingsFrom,
   listNoteSets,
-  synthesize,
+  synthesizeTones,
 } from './analyzeSignal';
 
 const OVERTONE_AMPLITUDES = HARMONIC_PARTIAL_AMPLITUDES.slice(1);
@@ -19,7 +19,7 @@ describe('a note with strong overtones has one bar in the right octave throughou
       const partialAmplitudes = HARMONIC_PARTIAL_AMPLITUDES.map(Math.sqrt);
 
       const readings = await analyzeSignal(
-        synthesize(createTones(name, { partialAmplitudes })),
+        synthesizeTones(createTones(name, { partialAmplitudes })),
       );
 
       expect(listNoteSets(readings)).toEqual(['', name]);
@@ -32,7 +32,7 @@ describe('a note with strong overtones has one bar in the right octave throughou
       const partialAmplitudes = [0.1, ...OVERTONE_AMPLITUDES];
 
       const readings = await analyzeSignal(
-        synthesize(createTones(name, { partialAmplitudes })),
+        synthesizeTones(createTones(name, { partialAmplitudes })),
       );
 
       expect(listNoteSets(readings)).toEqual(['', name]);
@@ -53,7 +53,9 @@ describe('a note with strong overtones has one bar in the right octave throughou
         }),
       ];
 
-      const readings = await analyzeSignal(synthesize(tones, { durationMs }));
+      const readings = await analyzeSignal(
+        synthesizeTones(tones, { durationMs }),
+      );
 
       expect(listNoteSets(readings)).toEqual(['', name]);
     },
@@ -74,7 +76,7 @@ describe('at the ends of the range', () => {
   ])('%s at %d¢ is read within 2¢', async (name, cents) => {
     const tones = createTones(name, { cents });
 
-    const readings = await analyzeHeldSignal(synthesize(tones));
+    const readings = await analyzeHeldSignal(synthesizeTones(tones));
 
     expect(listNoteSets(readings)).toEqual([name]);
     expect(getMaxErrorCents(readings, tones[0].midi, cents)).toBeLessThan(2);
@@ -86,7 +88,7 @@ describe('at the ends of the range', () => {
       const tones = createTones(name);
 
       const readings = await analyzeHeldSignal(
-        filterHighPass(filterHighPass(synthesize(tones), 200), 200),
+        filterHighPass(filterHighPass(synthesizeTones(tones), 200), 200),
       );
 
       expect(listNoteSets(readings)).toEqual([name]);
@@ -105,7 +107,7 @@ test.each([
 ])('%s at %d¢ has one bar with its own name', async (name, cents) => {
   const tones = createTones(name, { cents });
 
-  const readings = await analyzeHeldSignal(synthesize(tones));
+  const readings = await analyzeHeldSignal(synthesizeTones(tones));
 
   expect(listNoteSets(readings)).toEqual([name]);
   expect(getMaxErrorCents(readings, tones[0].midi, cents)).toBeLessThan(2);
@@ -119,7 +121,7 @@ test.each(['A4', 'D3'])(
     });
 
     const readings = await analyzeSignal(
-      synthesize(tones, { durationMs: 4500 }),
+      synthesizeTones(tones, { durationMs: 4500 }),
     );
 
     expect(Math.max(...readings.map(({ notes }) => notes.length))).toBe(1);
@@ -139,7 +141,7 @@ describe.each(['A3', 'D3', 'E4', 'C5'])(
     let readings;
     beforeAll(async () => {
       readings = await analyzeHeldSignal(
-        synthesize(tones, { durationMs: 4000 }),
+        synthesizeTones(tones, { durationMs: 4000 }),
       );
     });
 

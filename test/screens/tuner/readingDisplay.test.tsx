@@ -76,10 +76,11 @@ describe('the hint line', () => {
 
   test('reports a glide, and the bars are dimmed', async () => {
     const app = await renderApp();
-    const cents = (timeMs: number) => -20 + Math.max(0, timeMs - 2000) * 0.08;
+    const getCents = (timeMs: number) =>
+      -20 + Math.max(0, timeMs - 2000) * 0.08;
 
     await app.playSignal(
-      synthesizeChord([{ midi: 69, cents }], { durationMs: 2600 }),
+      synthesizeChord([{ midi: 69, cents: getCents }], { durationMs: 2600 }),
     );
 
     expect(screen.getByText('Hold notes steady')).toBeOnTheScreen();
