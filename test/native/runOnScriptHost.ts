@@ -23,10 +23,10 @@ const adapterSource = buildSync({
 export function runOnScriptHost(body: string, constants: object = {}) {
   const script = `
     ${adapterSource}
-    async function run({ DeviceNoteDetector, ${Object.keys(constants)} }) {
+    async function runBody({ DeviceNoteDetector, ${Object.keys(constants)} }) {
       ${body}
     }
-    run({ ...adapter, ...${JSON.stringify(constants)} }).then(
+    runBody({ ...adapter, ...${JSON.stringify(constants)} }).then(
       result => finish(JSON.stringify({ result })),
       error => finish(JSON.stringify({ errorMessage: error.message })),
     );

@@ -20,7 +20,7 @@ export function createSignal(samples: Float32Array): Signal {
   return { samples, sampleRateHz: SAMPLE_RATE_HZ };
 }
 
-export function getDurationMs(signal: Signal): number {
+function getDurationMs(signal: Signal): number {
   return (1000 * signal.samples.length) / signal.sampleRateHz;
 }
 
